@@ -1,0 +1,83 @@
+import type { Catalog, RatedUrgency, VehicleCriteria } from "@/domain/catalog/codeInfo";
+import { type CodeKind, type CodeList, type CodeScan, isConclusive } from "./codeScan";
+import { isAwaitingRetest, type RatedCode, rateCodes } from "./ratedCode";
+import { getEngineLoadPercent, isMisfireCode } from "./urgency";
+
+/** The answer to "can I keep driving?". */
+export type Headline =
+	| { kind: RatedUrgency; mostSeriousCode: RatedCode }
+	| { kind: "notKnown"; reason: "incompleteScan" | "unratedCode" | "lightOnWithoutCode" }
+	| { kind: "noCodes" };
+
+export interface Diagnosis {
+	scan: CodeScan;
+	headline: Headline;
+	/** Most serious first. */
+	codes: RatedCode[];
+}
+
+/** True when the scan proves that the car has no codes beyond those listed. */
+export function hasAllCodes({ status, reading }: CodeScan): boolean {
+	return (
+		status === "complete" &&
+		reading.emissionsStatus.state === "complete" &&
+		reading.stored.state === "complete" &&
+		isConclusive(reading.pending.state) &&
+		isConclusive(reading.permanent.state)
+	);
+}
+
+export function diagnoseScan(scan: CodeScan, catalog: Catalog, vehicle: VehicleCriteria): Diagnosis {
+	const codes = rateCodes(scan.reading, catalog, vehicle);
+	return { scan, codes, headline: selectHeadline(scan, codes) };
+}
+
+/**
+ * Returns the newest of `scans` with the codes of the others added, or null without a scan. `scans` is newest first
+ * and ends at the latest scan that has all codes, so a partial scan can add an open code but never close one.
+ */
+export function mergeOpenCodes(scans: CodeScan[]): CodeScan | null {
+	const [newestScan] = scans;
+	if (!newestScan) return null;
+
+	const { reading } = newestScan;
+	const mergeList = (kind: CodeKind): CodeList => ({
+		state: reading[kind].state,
+		codes: [...new Set(scans.flatMap((scan) => scan.reading[kind].codes))],
+	});
+	// Oldest first, so that a whole freeze frame is preferred to one that an interrupted scan read in part.
+	const frames = [...scans].reverse().flatMap((scan) => scan.reading.freezeFrames.frames);
+	return {
+		...newestScan,
+		reading: {
+			emissionsStatus: reading.emissionsStatus,
+			stored: mergeList("stored"),
+			pending: mergeList("pending"),
+			permanent: mergeList("permanent"),
+			freezeFrames: { state: reading.freezeFrames.state, frames },
+		},
+	};
+}
+
+function selectHeadline(scan: CodeScan, codes: RatedCode[]): Headline {
+	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
+	const [mostSeriousCode] = activeCodes;
+	const { emissionsStatus, stored } = scan.reading;
+
+	if (mostSeriousCode?.urgency === "fixNow") return { kind: "fixNow", mostSeriousCode };
+	if (!hasAllCodes(scan) || isMisfireLoadUnread(scan, activeCodes))
+		return { kind: "notKnown", reason: "incompleteScan" };
+	if (mostSeriousCode?.urgency === "unrated") return { kind: "notKnown", reason: "unratedCode" };
+	if (emissionsStatus.monitorStatus?.milOn && stored.codes.length === 0) {
+		return { kind: "notKnown", reason: "lightOnWithoutCode" };
+	}
+	return mostSeriousCode ? { kind: mostSeriousCode.urgency, mostSeriousCode } : { kind: "noCodes" };
+}
+
+/** The freeze frame that failed to read could have raised the misfire to fixNow. */
+function isMisfireLoadUnread(scan: CodeScan, codes: RatedCode[]): boolean {
+	return (
+		!isConclusive(scan.reading.freezeFrames.state) &&
+		codes.some(({ code, freezeFrame }) => isMisfireCode(code) && getEngineLoadPercent(freezeFrame) === null)
+	);
+}

@@ -1,0 +1,1 @@
+export const carDisplay = {} as const;
