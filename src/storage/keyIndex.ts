@@ -1,0 +1,43 @@
+/** A record's location. `ownerId` is usually a vehicle ID, and `sortKey` orders that owner's records. */
+export interface RecordKey {
+	ownerId: string;
+	sortKey: string;
+}
+
+/** The keys of one repository, held in memory so that a query does not list every key in MMKV. */
+export interface KeyIndex {
+	addKey(key: RecordKey): void;
+	removeKey(key: RecordKey): void;
+	/** Ascending by `sortKey`. */
+	listKeys(ownerId: string): RecordKey[];
+	listOwnerIds(): string[];
+}
+
+export function formatStorageKey(repositoryName: string, { ownerId, sortKey }: RecordKey): string {
+	return `${repositoryName}/${ownerId}/${sortKey}`;
+}
+
+export function parseStorageKey(storageKey: string): RecordKey {
+	const [, ownerId = "", sortKey = ""] = storageKey.split("/");
+	return { ownerId, sortKey };
+}
+
+export function createKeyIndex(initialKeys: RecordKey[]): KeyIndex {
+	const sortKeysByOwnerId = new Map<string, Set<string>>();
+
+	function addKey({ ownerId, sortKey }: RecordKey): void {
+		const sortKeys = sortKeysByOwnerId.get(ownerId) ?? new Set<string>();
+		sortKeysByOwnerId.set(ownerId, sortKeys.add(sortKey));
+	}
+
+	initialKeys.forEach(addKey);
+
+	return {
+		addKey,
+		removeKey: ({ ownerId, sortKey }) => {
+			sortKeysByOwnerId.get(ownerId)?.delete(sortKey);
+		},
+		listKeys: (ownerId) => [...(sortKeysByOwnerId.get(ownerId) ?? [])].sort().map((sortKey) => ({ ownerId, sortKey })),
+		listOwnerIds: () => [...sortKeysByOwnerId.keys()],
+	};
+}

@@ -1,0 +1,144 @@
+import type { z } from "zod";
+import type { KeyValueStore } from "@/services/keyValueStore";
+import { createKeyIndex, formatStorageKey, parseStorageKey, type RecordKey } from "./keyIndex";
+import { parseRecord, serializeRecord } from "./recordFormat";
+
+export interface RepositoryDefinition<Item> {
+	/** The first segment of each storage key. */
+	name: string;
+	schema: z.ZodType<Item>;
+	getKey(record: Item): RecordKey;
+}
+
+export interface RepositoryDependencies {
+	keyValueStore: KeyValueStore;
+	storageKeys: string[];
+	onChange(): void;
+	onWriteFailure(): void;
+}
+
+/**
+ * The records of one type, one storage key each. Queries skip unreadable records, and return the same object for a
+ * record until it changes. "Latest" and "newest first" refer to `sortKey`.
+ */
+export interface Repository<Item> {
+	/** Returns false, and changes nothing, when the write fails. */
+	save(record: Item): boolean;
+	/** Makes a record that could not be saved available to queries until the app closes. */
+	retainInMemory(record: Item): void;
+	remove(record: Item): void;
+	/** Removes readable and unreadable records alike. */
+	removeByOwner(ownerId: string, sortKeyPrefix?: string): void;
+	removeAll(): void;
+	findLatest(ownerId: string): Item | null;
+	/** Finds the record whose `sortKey` ends with `id`. */
+	findById(ownerId: string, id: string): Item | null;
+	/** Newest first. With `isLastRecord`, it stops after the first match and reads no older record. */
+	list(ownerId: string, isLastRecord?: (record: Item) => boolean): Item[];
+	listAll(): Item[];
+	/** Oldest first and uncached, for data too large to hold in memory. */
+	stream(ownerId: string, sortKeyPrefix?: string): Iterable<Item>;
+	count(ownerId: string): number;
+	/** The number of unreadable records that queries have met so far. */
+	countUnreadable(): number;
+}
+
+export function createRepository<Item>(
+	{ name, schema, getKey }: RepositoryDefinition<Item>,
+	{ keyValueStore, storageKeys, onChange, onWriteFailure }: RepositoryDependencies,
+): Repository<Item> {
+	const keyIndex = createKeyIndex(storageKeys.filter((key) => key.startsWith(`${name}/`)).map(parseStorageKey));
+	const recordCache = new Map<string, Item | null>();
+	const unreadableKeys = new Set<string>();
+
+	function readRecord(key: RecordKey): Item | null {
+		const storageKey = formatStorageKey(name, key);
+		const text = keyValueStore.getString(storageKey);
+		if (text === undefined) return null;
+		const record = parseRecord(text, schema);
+		if (record === null) unreadableKeys.add(storageKey);
+		return record;
+	}
+
+	function readCachedRecord(key: RecordKey): Item | null {
+		const storageKey = formatStorageKey(name, key);
+		if (!recordCache.has(storageKey)) recordCache.set(storageKey, readRecord(key));
+		return recordCache.get(storageKey) ?? null;
+	}
+
+	function listRecords(ownerId: string, isLastRecord?: (record: Item) => boolean): Item[] {
+		const records: Item[] = [];
+		for (const key of keyIndex.listKeys(ownerId).reverse()) {
+			const record = readCachedRecord(key);
+			if (record === null) continue;
+			records.push(record);
+			if (isLastRecord?.(record)) break;
+		}
+		return records;
+	}
+
+	function listKeysByPrefix(ownerId: string, sortKeyPrefix = ""): RecordKey[] {
+		return keyIndex.listKeys(ownerId).filter(({ sortKey }) => sortKey.startsWith(sortKeyPrefix));
+	}
+
+	function* streamRecords(ownerId: string, sortKeyPrefix?: string): Iterable<Item> {
+		for (const key of listKeysByPrefix(ownerId, sortKeyPrefix)) {
+			const record = readRecord(key);
+			if (record !== null) yield record;
+		}
+	}
+
+	/** Copies an unreadable value to a key of its own, so that saving to `key` does not destroy it. */
+	function preserveUnreadableValue(key: RecordKey): void {
+		const text = keyValueStore.getString(formatStorageKey(name, key));
+		if (text === undefined || readRecord(key) !== null) return;
+		keyValueStore.set(formatStorageKey(`unreadable.${Date.now()}.${name}`, key), text);
+	}
+
+	function removeKeys(keys: RecordKey[]): void {
+		for (const key of keys) {
+			const storageKey = formatStorageKey(name, key);
+			keyValueStore.remove(storageKey);
+			keyIndex.removeKey(key);
+			recordCache.delete(storageKey);
+			unreadableKeys.delete(storageKey);
+		}
+		onChange();
+	}
+
+	return {
+		save: (record) => {
+			const key = getKey(record);
+			const text = serializeRecord(record, schema);
+			try {
+				preserveUnreadableValue(key);
+				keyValueStore.set(formatStorageKey(name, key), text);
+			} catch {
+				onWriteFailure();
+				return false;
+			}
+			keyIndex.addKey(key);
+			recordCache.delete(formatStorageKey(name, key));
+			onChange();
+			return true;
+		},
+		retainInMemory: (record) => {
+			keyIndex.addKey(getKey(record));
+			recordCache.set(formatStorageKey(name, getKey(record)), record);
+			onChange();
+		},
+		remove: (record) => removeKeys([getKey(record)]),
+		removeByOwner: (ownerId, sortKeyPrefix) => removeKeys(listKeysByPrefix(ownerId, sortKeyPrefix)),
+		removeAll: () => removeKeys(keyIndex.listOwnerIds().flatMap(keyIndex.listKeys)),
+		findLatest: (ownerId) => listRecords(ownerId, () => true)[0] ?? null,
+		findById: (ownerId, id) => {
+			const key = keyIndex.listKeys(ownerId).find(({ sortKey }) => sortKey.endsWith(id));
+			return key ? readCachedRecord(key) : null;
+		},
+		list: listRecords,
+		listAll: () => keyIndex.listOwnerIds().flatMap((ownerId) => listRecords(ownerId)),
+		stream: streamRecords,
+		count: (ownerId) => keyIndex.listKeys(ownerId).length,
+		countUnreadable: () => unreadableKeys.size,
+	};
+}
