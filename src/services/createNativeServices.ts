@@ -1,0 +1,30 @@
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import { AppState, Linking, Platform } from "react-native";
+import { BleManager } from "react-native-ble-plx";
+import { createMMKV } from "react-native-mmkv";
+import { requestMultiple } from "react-native-permissions";
+import TcpSocket from "react-native-tcp-socket";
+import { createAdapterLink } from "./adapterLink/createAdapterLink";
+import { createPaidAppEntitlement } from "./entitlement/paidAppEntitlement";
+import { createNativeFileService } from "./files/nativeFileService";
+import type { Services } from "./services";
+
+export function createNativeServices(): Services {
+	const [{ regionCode, measurementSystem, temperatureUnit }] = getLocales();
+	return {
+		adapterLink: createAdapterLink({
+			createBleManager: () => new BleManager(),
+			createConnection: TcpSocket.createConnection,
+			requestPermissions: requestMultiple,
+			platform: Platform,
+			appState: AppState,
+		}),
+		entitlement: createPaidAppEntitlement(),
+		files: createNativeFileService(),
+		keyValueStore: createMMKV({ id: "telltale" }),
+		locale: { regionCode, measurementSystem, temperatureUnit },
+		createId: randomUUID,
+		openSystemSettings: () => Linking.openSettings(),
+	};
+}
