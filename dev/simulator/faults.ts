@@ -65,7 +65,7 @@ export function createFaultSchedule(): FaultSchedule {
 export function applyResponseFault(fault: ResponseFault, response: Transmission[]): Transmission[] {
 	const text = response.map((transmission) => transmission.text).join("");
 	const delayMs = response.reduce((totalMs, transmission) => totalMs + transmission.delayMs, 0);
-	const body = text.replace(/\s*>$/, "");
+	const body = text.replace(/[\r\n]*>$/, "");
 	const prompt = text.slice(body.length);
 	const middleIndex = Math.floor(body.length / 2);
 	switch (fault.kind) {

@@ -123,7 +123,7 @@ export function createSimulator({ scenario, latencyProfile = "none" }: Simulator
 			if (!isPluggedIn) return;
 			if (outputQueue.hasAbortable()) {
 				outputQueue.removeAbortable();
-				sendOutputs(chip.printMessage("STOPPED"));
+				sendOutputs(chip.abortCommand());
 				// The rest of `text` arrives while the chip is printing, and is lost.
 				return;
 			}

@@ -15,6 +15,8 @@ export interface Elm327 {
 	/** Normalises an input line. An empty line repeats the previous command. */
 	resolveCommand(line: string): string;
 	executeLine(line: string): ChipOutput[];
+	/** Cancels the running command and prints STOPPED. */
+	abortCommand(): ChipOutput[];
 	/** Prints `message` and a prompt. */
 	printMessage(message: string): ChipOutput[];
 	/** Restores the power-on state and returns the banner. */
@@ -32,6 +34,8 @@ export function createElm327({ adapterVersion, adapterDefects }: Scenario, bus: 
 		bus,
 	};
 	let previousCommand = "";
+	// A command takes effect before its delay, so an abort must undo it: an aborted search has found no protocol.
+	let rollbackSettings = context.settings;
 
 	function resolveCommand(line: string): string {
 		// The chip ignores case, spaces and control characters.
@@ -59,18 +63,30 @@ export function createElm327({ adapterVersion, adapterDefects }: Scenario, bus: 
 		];
 	}
 
+	function printMessage(message: string): ChipOutput[] {
+		rollbackSettings = context.settings;
+		return printResult({ lines: [message] });
+	}
+
 	return {
 		resolveCommand,
 		executeLine: (line) => {
 			const echo = context.settings.isEchoOn ? `${line}\r` : "";
 			const startMs = (line.length + 1) * UART_BYTE_MS + COMMAND_PARSING_MS;
 			previousCommand = resolveCommand(line);
+			rollbackSettings = { ...context.settings };
 			return printResult(executeCommand(previousCommand), echo, startMs);
 		},
-		printMessage: (message) => printResult({ lines: [message] }),
+		abortCommand: () => {
+			context.settings = rollbackSettings;
+			return printMessage("STOPPED");
+		},
+		printMessage,
 		restart: () => {
 			previousCommand = "";
-			return printResult(restartChip(context));
+			const banner = restartChip(context);
+			rollbackSettings = context.settings;
+			return printResult(banner);
 		},
 	};
 }

@@ -1,4 +1,5 @@
 import { PROTOCOLS, type Protocol } from "../protocols";
+import type { ProtocolNumber } from "../scenarios/scenario";
 import type { AdapterContext } from "./adapterSettings";
 import type { CommandResult } from "./commandResult";
 
@@ -27,10 +28,13 @@ function searchProtocols({ settings, bus }: AdapterContext): ProtocolOpening {
 	return { protocol, progressLine, lines: [], waitMs: SEARCH_MS + getInitializationMs(protocol) };
 }
 
+function isCompatible(protocol: Protocol, vehicleProtocol: ProtocolNumber | null): boolean {
+	return vehicleProtocol !== null && PROTOCOLS[vehicleProtocol].bus === protocol.bus;
+}
+
 function initializeBus(protocol: Protocol, { settings, bus }: AdapterContext): ProtocolOpening {
-	const vehicleProtocol = bus.getActiveProtocol();
 	const waitMs = getInitializationMs(protocol);
-	if (vehicleProtocol === null || PROTOCOLS[vehicleProtocol].bus !== protocol.bus) {
+	if (!isCompatible(protocol, bus.getActiveProtocol())) {
 		return { protocol: null, lines: [FAILURE_LINES[protocol.family]], waitMs: waitMs + settings.timeoutMs };
 	}
 	settings.isProtocolOpen = true;
@@ -40,7 +44,12 @@ function initializeBus(protocol: Protocol, { settings, bus }: AdapterContext): P
 export function openProtocol(context: AdapterContext): ProtocolOpening {
 	const { number, isAutomatic } = context.settings.protocol;
 	if (number === null) return searchProtocols(context);
-	if (context.settings.isProtocolOpen) return { protocol: PROTOCOLS[number], lines: [], waitMs: 0 };
-	if (isAutomatic && number !== context.bus.getActiveProtocol()) return searchProtocols(context);
-	return initializeBus(PROTOCOLS[number], context);
+	const protocol = PROTOCOLS[number];
+	const vehicleProtocol = context.bus.getActiveProtocol();
+	if (context.settings.isProtocolOpen) {
+		// An open protocol stays open when the ignition goes off, so that requests end in NO DATA.
+		const isUsable = vehicleProtocol === null || isCompatible(protocol, vehicleProtocol);
+		return isUsable ? { protocol, lines: [], waitMs: 0 } : initializeBus(protocol, context);
+	}
+	return isAutomatic && number !== vehicleProtocol ? searchProtocols(context) : initializeBus(protocol, context);
 }
