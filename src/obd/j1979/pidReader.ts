@@ -2,7 +2,7 @@ import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import type { ElmChannel } from "../elm327/elmChannel";
 import type { ResponseWait } from "../elm327/responseTiming";
 import { isCanProtocol } from "../frames/protocolFamily";
-import { createBackoff } from "./backoff";
+import { type Backoff, createBackoff } from "./backoff";
 import { buildPidRequest, type PidRecord, type PidService, splitPidRecords } from "./pidRecords";
 import { createResponseCounter } from "./responseCount";
 import { confirmVehicleResponds } from "./vehiclePresence";

@@ -14,7 +14,8 @@ export function decodeTroubleCode(bytes: Bytes): string | null {
 
 /** Decodes one message of service 03, 07 or 0A. Returns null when its length contradicts its content. */
 export function decodeCodeMessage(bytes: Bytes, protocol: Protocol): string[] | null {
-	const hasCountByte = isCanProtocol(protocol);
+	// Some K-line ECUs use the CAN format, which makes the length even.
+	const hasCountByte = isCanProtocol(protocol) || bytes.length % CODE_LENGTH === 0;
 	const codeBytes = bytes.slice(hasCountByte ? 2 : 1);
 	const pairCount = Math.floor(codeBytes.length / CODE_LENGTH);
 	const codes = Array.from({ length: pairCount }, (_, index) =>
