@@ -7,7 +7,7 @@ import { createBleTransport } from "./bleTransport";
 const DEVICE_ID = "adapter";
 const VLINKER_SERVICE_UUID = "e7810a71-73ae-499d-8c15-faa9aef0c3f2";
 const VLINKER_UUID = "bef8d6c9-9c21-4c9e-b632-bd58c1009f9f";
-const VENDOR_SERVICE = buildGattService("ae00", { ae01: ["writeWithoutResponse"], ae02: ["notify"] });
+const VENDOR_SERVICE = buildGattService("ae00", { ae01: ["write"], ae02: ["notify"] });
 
 /** The peripheral echoes each write and appends a prompt to a carriage return. */
 function setUpTransport({ characteristics = SERIAL_SERVICE, maxMtu = 23 } = {}) {
@@ -36,42 +36,36 @@ describe("GATT layout selection", () => {
 		{
 			adapter: "Vgate iCar Pro BLE 4.0",
 			characteristics: [
-				...buildGattService(VLINKER_SERVICE_UUID, { [VLINKER_UUID]: ["notify", "writeWithoutResponse"] }),
+				...buildGattService(VLINKER_SERVICE_UUID, { [VLINKER_UUID]: ["notify", "write"] }),
 				...buildGattService("18f0", { "2af0": ["notify", "indicate"], "2af1": ["write", "writeWithoutResponse"] }),
 			],
 			expectedUuids: ["18f0", "2af0", "2af1"],
 		},
 		{
 			adapter: "Veepeak OBDCheck BLE",
-			characteristics: [
-				...VENDOR_SERVICE,
-				...buildGattService("fff0", { fff1: ["notify", "write"], fff2: ["writeWithoutResponse"] }),
-			],
+			characteristics: [...VENDOR_SERVICE, ...buildGattService("fff0", { fff1: ["notify", "write"], fff2: ["write"] })],
 			expectedUuids: ["fff0", "fff1", "fff2"],
 		},
 		{
 			adapter: "vLinker MC+",
-			characteristics: buildGattService(VLINKER_SERVICE_UUID, { [VLINKER_UUID]: ["notify", "writeWithoutResponse"] }),
+			characteristics: buildGattService(VLINKER_SERVICE_UUID, { [VLINKER_UUID]: ["notify", "write"] }),
 			expectedUuids: [VLINKER_SERVICE_UUID, VLINKER_UUID, VLINKER_UUID],
 		},
 		{
 			adapter: "LELink",
-			characteristics: buildGattService("ffe0", { ffee: ["write"], ffe1: ["notify", "writeWithoutResponse"] }),
+			characteristics: buildGattService("ffe0", { ffee: ["write"], ffe1: ["notify", "write"] }),
 			expectedUuids: ["ffe0", "ffe1", "ffe1"],
 		},
 		{
 			adapter: "a clone with a known service and other characteristics",
-			characteristics: [
-				...VENDOR_SERVICE,
-				...buildGattService("ffe0", { ffe1: ["notify"], ffe2: ["writeWithoutResponse"] }),
-			],
+			characteristics: [...VENDOR_SERVICE, ...buildGattService("ffe0", { ffe1: ["notify"], ffe2: ["write"] })],
 			expectedUuids: ["ffe0", "ffe1", "ffe2"],
 		},
 		{
 			adapter: "a clone with an unknown service after a firmware update service",
 			characteristics: [
-				...buildGattService("fe59", { "0001": ["notify", "writeWithoutResponse"] }),
-				...buildGattService("beef", { bee1: ["writeWithoutResponse"], bee2: ["indicate"] }),
+				...buildGattService("fe59", { "0001": ["notify", "write"] }),
+				...buildGattService("beef", { bee1: ["write"], bee2: ["indicate"] }),
 			],
 			expectedUuids: ["beef", "bee2", "bee1"],
 		},
@@ -79,7 +73,7 @@ describe("GATT layout selection", () => {
 		const [serviceUuid, notifyUuid, writeUuid] = expectedUuids.map(getFullUuid);
 		const { transport, bleManager } = setUpTransport({ characteristics });
 		const monitor = jest.spyOn(bleManager, "monitorCharacteristicForDevice");
-		const write = jest.spyOn(bleManager, "writeCharacteristicWithoutResponseForDevice");
+		const write = jest.spyOn(bleManager, "writeCharacteristicWithResponseForDevice");
 
 		await transport.connect();
 		await transport.send("ATI");
@@ -100,8 +94,8 @@ describe("GATT layout selection", () => {
 describe("send", () => {
 	const longCommand = "0123456789".repeat(3);
 
-	it("writes with a response when the characteristic supports nothing else", async () => {
-		const characteristics = buildGattService("fff0", { fff1: ["notify"], fff2: ["write"] });
+	it("writes without a response when the characteristic supports nothing else", async () => {
+		const characteristics = buildGattService("fff0", { fff1: ["notify"], fff2: ["writeWithoutResponse"] });
 		const { transport } = setUpTransport({ characteristics });
 		await transport.connect();
 

@@ -49,10 +49,6 @@ async function openLink(peripheral: Peripheral, { onText, onClose }: LinkHandler
 
 	const subscriptions = [
 		bleManager.onDeviceDisconnected(deviceId, handleLinkLoss),
-		// Core Bluetooth reports no disconnection when the radio is turned off.
-		bleManager.onStateChange((state) => {
-			if (state !== "PoweredOn") handleLinkLoss();
-		}),
 		bleManager.monitorCharacteristicForDevice(deviceId, notify.serviceUUID, notify.uuid, (error, notification) => {
 			if (error) handleLinkLoss();
 			else if (notification?.value) onText(atob(notification.value));
@@ -98,15 +94,17 @@ async function negotiateLinkParameters({ bleManager, deviceId }: Peripheral): Pr
 	return bleManager.requestMTUForDevice(deviceId, PREFERRED_MTU).catch(() => ({ mtu: DEFAULT_MTU }));
 }
 
+/** Prefers a write with response: it reports errors, and starts pairing where the adapter requires encryption. */
 async function writeChunk(
 	{ bleManager, deviceId }: Peripheral,
-	{ serviceUUID, uuid, isWritableWithoutResponse }: GattCharacteristic,
+	{ serviceUUID, uuid, isWritableWithResponse }: GattCharacteristic,
 	chunk: string,
 ): Promise<void> {
-	// The adapter's prompt already acknowledges a command, so a write response only adds latency.
-	await (isWritableWithoutResponse
-		? bleManager.writeCharacteristicWithoutResponseForDevice(deviceId, serviceUUID, uuid, btoa(chunk))
-		: bleManager.writeCharacteristicWithResponseForDevice(deviceId, serviceUUID, uuid, btoa(chunk)));
+	if (isWritableWithResponse) {
+		await bleManager.writeCharacteristicWithResponseForDevice(deviceId, serviceUUID, uuid, btoa(chunk));
+	} else {
+		await bleManager.writeCharacteristicWithoutResponseForDevice(deviceId, serviceUUID, uuid, btoa(chunk));
+	}
 }
 
 async function cancelConnection({ bleManager, deviceId }: Peripheral): Promise<void> {
