@@ -52,6 +52,22 @@ describe("Bluetooth permission", () => {
 		await expect(link.createTransport(BLE_ADDRESS)).rejects.toMatchObject({ failure: "bluetoothOff" });
 	});
 
+	it("is requested once for concurrent callers", async () => {
+		const { link, requestPermissions } = setUpLink();
+
+		await Promise.all([link.createTransport(BLE_ADDRESS), link.createTransport(BLE_ADDRESS)]);
+
+		expect(requestPermissions).toHaveBeenCalledTimes(1);
+	});
+
+	it("takes effect when it is granted after a denial", async () => {
+		const { link, requestPermissions } = setUpLink();
+		requestPermissions.mockResolvedValueOnce({ "ios.permission.BLUETOOTH": "blocked" });
+		await link.createTransport(BLE_ADDRESS).catch(() => undefined);
+
+		await expect(link.createTransport(BLE_ADDRESS)).resolves.toHaveProperty("connect");
+	});
+
 	it("is not prompted for by a subscription or a Wi-Fi transport", async () => {
 		const { link, createBleManager, requestPermissions } = setUpLink();
 

@@ -26,6 +26,7 @@ export function createAdapterLink(libraries: AdapterLinkLibraries): AdapterLink 
 	const { createBleManager, createConnection, requestPermissions, platform, appState } = libraries;
 	const bluetoothEnabled = createEmitter();
 	let bluetooth: Bluetooth | undefined;
+	let permissionRequest: Promise<void> | undefined;
 
 	function initializeBluetooth(): Bluetooth {
 		const bleManager = createBleManager();
@@ -34,7 +35,11 @@ export function createAdapterLink(libraries: AdapterLinkLibraries): AdapterLink 
 	}
 
 	async function acquireBluetooth(): Promise<Bluetooth> {
-		await requestBluetoothPermission(requestPermissions, platform);
+		// Concurrent callers share one request: on Android, React Native keeps only one pending result callback.
+		permissionRequest ??= requestBluetoothPermission(requestPermissions, platform).finally(() => {
+			permissionRequest = undefined;
+		});
+		await permissionRequest;
 		bluetooth ??= initializeBluetooth();
 		await assertBluetoothEnabled(bluetooth.bleManager);
 		return bluetooth;
