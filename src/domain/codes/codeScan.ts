@@ -7,6 +7,9 @@ export const troubleCodeSchema = z.string().regex(/^[PCBU][0-3][0-9A-F]{3}$/);
 
 export const CODE_KINDS = ["stored", "pending", "permanent"] as const;
 
+/** The fields of a reading, in the order in which a scan reads them. */
+export const READING_STEPS = ["emissionsStatus", ...CODE_KINDS, "freezeFrames"] as const;
+
 /** Only "complete" and "unsupported" prove that the car has nothing more to report. */
 const readStateSchema = z.enum(["notRead", "complete", "incomplete", "unsupported"]);
 
@@ -27,7 +30,6 @@ export const emissionsStatusSchema = z.object({
 	distanceWithMilOnKm: z.number().nullable(),
 });
 
-/** The fields are in the order in which a scan reads them. */
 export const codeReadingSchema = z.object({
 	emissionsStatus: emissionsStatusSchema,
 	stored: codeListSchema,
@@ -43,6 +45,7 @@ export const codeScanSchema = scanMetadataSchema.extend({
 });
 
 export type CodeKind = (typeof CODE_KINDS)[number];
+export type ReadingStep = (typeof READING_STEPS)[number];
 export type ReadState = z.infer<typeof readStateSchema>;
 export type CodeList = z.infer<typeof codeListSchema>;
 export type FreezeFrame = z.infer<typeof freezeFrameSchema>;
@@ -65,6 +68,10 @@ export const EMPTY_CODE_READING: CodeReading = {
 	freezeFrames: { state: "notRead", frames: [] },
 };
 
-export function isConclusive(state: ReadState): boolean {
+export function isConclusive(state: ReadState): state is "complete" | "unsupported" {
 	return state === "complete" || state === "unsupported";
+}
+
+export function countReadSteps(reading: CodeReading): number {
+	return READING_STEPS.filter((step) => reading[step].state !== "notRead").length;
 }

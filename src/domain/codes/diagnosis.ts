@@ -1,5 +1,5 @@
 import type { Catalog, RatedUrgency, VehicleCriteria } from "@/domain/catalog/codeInfo";
-import { type CodeKind, type CodeList, type CodeScan, isConclusive } from "./codeScan";
+import { type CodeScan, isConclusive } from "./codeScan";
 import { isAwaitingRetest, type RatedCode, rateCodes } from "./ratedCode";
 import { getEngineLoadPercent, isMisfireCode } from "./urgency";
 
@@ -30,33 +30,6 @@ export function hasAllCodes({ status, reading }: CodeScan): boolean {
 export function diagnoseScan(scan: CodeScan, catalog: Catalog, vehicle: VehicleCriteria): Diagnosis {
 	const codes = rateCodes(scan.reading, catalog, vehicle);
 	return { scan, codes, headline: selectHeadline(scan, codes) };
-}
-
-/**
- * Returns the newest of `scans` with the codes of the others added, or null without a scan. `scans` is newest first
- * and ends at the latest scan that has all codes, so a partial scan can add an open code but never close one.
- */
-export function mergeOpenCodes(scans: CodeScan[]): CodeScan | null {
-	const [newestScan] = scans;
-	if (!newestScan) return null;
-
-	const { reading } = newestScan;
-	const mergeList = (kind: CodeKind): CodeList => ({
-		state: reading[kind].state,
-		codes: [...new Set(scans.flatMap((scan) => scan.reading[kind].codes))],
-	});
-	// Oldest first, so that a whole freeze frame is preferred to one that an interrupted scan read in part.
-	const frames = [...scans].reverse().flatMap((scan) => scan.reading.freezeFrames.frames);
-	return {
-		...newestScan,
-		reading: {
-			emissionsStatus: reading.emissionsStatus,
-			stored: mergeList("stored"),
-			pending: mergeList("pending"),
-			permanent: mergeList("permanent"),
-			freezeFrames: { state: reading.freezeFrames.state, frames },
-		},
-	};
 }
 
 function selectHeadline(scan: CodeScan, codes: RatedCode[]): Headline {

@@ -1,1 +1,11 @@
-export const dashboard = {} as const;
+export const dashboard = {
+	scanNow: "Scan now",
+	headlineWithCode: "{{codeTitle}}. {{advice}}",
+	codesTile: {
+		title: "Codes",
+		notScanned: "Not read yet",
+		notKnown: "Not known",
+		none: "None open",
+		open: "{{count}} open",
+	},
+} as const;

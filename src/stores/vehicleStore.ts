@@ -1,0 +1,33 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import type { Storage } from "@/storage/storage";
+
+interface VehicleState {
+	/** In the order in which they were added. */
+	vehicles: Vehicle[];
+}
+
+export interface VehicleStore extends StoreApi<VehicleState> {
+	/** Returns false when the write fails. */
+	saveVehicle(vehicle: Vehicle): boolean;
+	/** Deletes `vehicle` and every record that belongs to it. */
+	deleteVehicle(vehicle: Vehicle): void;
+}
+
+export function createVehicleStore(storage: Storage): VehicleStore {
+	const readVehicles = (): Vehicle[] =>
+		storage.vehicles.listAll().sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+	const store = createStore<VehicleState>(() => ({ vehicles: readVehicles() }));
+
+	storage.onChange(() => {
+		const vehicles = readVehicles();
+		if (!shallow(vehicles, store.getState().vehicles)) store.setState({ vehicles });
+	});
+
+	return {
+		...store,
+		saveVehicle: storage.vehicles.save,
+		deleteVehicle: (vehicle) => storage.removeOwner(vehicle.id),
+	};
+}
