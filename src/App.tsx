@@ -1,0 +1,52 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactNode, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { showToast, ToastHost } from "@/components/ui/ToastHost";
+import { ErrorBoundary } from "@/features/errors/ErrorBoundary";
+import { t } from "@/i18n";
+import { NavigationRoot } from "@/navigation/NavigationRoot";
+import type { Services } from "@/services/services";
+import { createAppContext } from "@/stores/appContext";
+import { AppContextProvider } from "@/stores/hooks";
+import { AppearanceProvider } from "@/theme/AppearanceProvider";
+import { FONT_ASSETS } from "@/theme/typography";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactNode {
+	const [context] = useState(() => createAppContext(services));
+	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+	const isReady = areFontsLoaded || fontError !== null;
+
+	useEffect(() => {
+		if (isReady) SplashScreen.hide();
+	}, [isReady]);
+
+	useEffect(() => context.storage.onWriteFailure(() => showToast("error", t("errors.saveFailed"))), [context]);
+
+	useEffect(() => {
+		void context.connectionStore.reconnectAtLaunch();
+		return context.connectionStore.disconnectAdapter;
+	}, [context]);
+
+	if (!isReady) return null;
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider>
+				<KeyboardProvider>
+					<AppContextProvider value={context}>
+						<AppearanceProvider>
+							<ErrorBoundary>
+								<NavigationRoot />
+							</ErrorBoundary>
+							<ToastHost />
+						</AppearanceProvider>
+					</AppContextProvider>
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

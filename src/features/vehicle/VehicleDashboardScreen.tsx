@@ -1,0 +1,52 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import type { ReactNode } from "react";
+import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
+import { useBatteryVoltagePolling } from "@/components/adapter/useBatteryVoltagePolling";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Flex";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Screen } from "@/components/ui/Screen";
+import { VehicleIllustration } from "@/components/vehicle/VehicleIllustration";
+import { formatVehicleModel, getVehicleName } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { joinSummary } from "@/lib/text";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useVehicle } from "@/stores/hooks";
+import { CodesTile } from "./components/CodesTile";
+import { HeadlineBanner } from "./components/HeadlineBanner";
+
+export function VehicleDashboardScreen({ navigation, route }: StackScreenProps<"VehicleDashboard">): ReactNode {
+	const { vehicleId } = route.params;
+	const vehicle = useVehicle(vehicleId);
+	useBatteryVoltagePolling();
+	if (!vehicle) return null;
+
+	return (
+		<Screen
+			overline={joinSummary([formatVehicleModel(vehicle), vehicle.engine])}
+			title={getVehicleName(vehicle)}
+			headerCenter={<AdapterStatusButton />}
+			headerRight={
+				<RoundButton
+					icon={Pencil}
+					label={t("vehicle.editTitle")}
+					onPress={() => navigation.navigate("VehicleEdit", { vehicleId })}
+				/>
+			}
+			footer={
+				<Button
+					icon={ScanLine}
+					label={t("dashboard.scanNow")}
+					onPress={() => navigation.navigate("Scan", { vehicleId, type: "codes" })}
+				/>
+			}
+		>
+			<VehicleIllustration paintColor={vehicle.paintColor} />
+			<HeadlineBanner vehicle={vehicle} />
+			<Row wrap gap={10} align="stretch">
+				<CodesTile vehicle={vehicle} />
+			</Row>
+		</Screen>
+	);
+}
