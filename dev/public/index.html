@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en-GB">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1" />
+		<title>%WEB_TITLE%</title>
+		<link rel="icon" href="data:," />
+		<style>html, body, #root { height: 100%; } body { overflow: hidden; } #root { display: flex; }</style>
+		<script src="/canvaskit.js"></script>
+		<script>globalThis.canvasKitPromise = CanvasKitInit().then((canvasKit) => { globalThis.CanvasKit = canvasKit; });</script>
+	</head>
+	<body><div id="root"></div></body>
+</html>

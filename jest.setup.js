@@ -1,0 +1,18 @@
+// MMKV imports Nitro before its own JEST_WORKER_ID check selects the in-memory implementation.
+jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }));
+
+// FlashList 2.0.2's own jestSetup maps FlashList to an export that does not exist.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// Testing Library advances the fake clock while it waits, so this timeout is in simulated time.
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 15_000 });
+jest.useFakeTimers();
