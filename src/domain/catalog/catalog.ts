@@ -1,66 +1,56 @@
-import { z } from "zod";
-import { writtenEntrySchema } from "./catalogSchema";
-import type { Catalog, CodeInfo, VehicleCriteria } from "./codeInfo";
-import airIntake from "./data/written/airIntake.json";
-import body from "./data/written/body.json";
-import chassis from "./data/written/chassis.json";
-import cooling from "./data/written/cooling.json";
-import electrical from "./data/written/electrical.json";
-import emissions from "./data/written/emissions.json";
-import engine from "./data/written/engine.json";
-import fuel from "./data/written/fuel.json";
-import hybrid from "./data/written/hybrid.json";
-import ignition from "./data/written/ignition.json";
-import network from "./data/written/network.json";
-import transmission from "./data/written/transmission.json";
+import { normalizeMake } from "@/domain/vehicle/makes";
+import { loadCatalogData } from "./catalogData";
+import type { Catalog, CodeInfo, CodeSummary, VehicleCriteria } from "./codeInfo";
+import { type CatalogEntry, composeEntry } from "./composeEntry";
+import { selectFuelAdvice } from "./fuelAdvice";
+import { listMappedCodes } from "./mappedCodes";
+import { findOverride } from "./overrides";
+import { createSearch } from "./search";
 
-/** Validates the bundled data and returns the catalogue over it. */
+/** Validates the bundled data and returns the catalogue over it. An entry is composed only when it is requested. */
 export function loadCatalog(): Catalog {
-	const entries = z
-		.array(writtenEntrySchema)
-		.parse(
-			[
-				engine,
-				ignition,
-				fuel,
-				airIntake,
-				cooling,
-				emissions,
-				transmission,
-				electrical,
-				hybrid,
-				network,
-				chassis,
-				body,
-			].flat(),
-		);
+	const data = loadCatalogData();
+	const { manufacturerEntries, overrides, searchVocabulary } = data;
+	const writtenEntries = data.systems.flatMap((systemData) => systemData.writtenEntries);
+	const mappedCodes = listMappedCodes(data);
+	const writtenEntriesByCode = new Map(writtenEntries.map((entry) => [entry.code, entry]));
+	const mappedCodesByCode = new Map(mappedCodes.map((mappedCode) => [mappedCode.code, mappedCode]));
+	const search = createSearch({ writtenEntries, manufacturerEntries, mappedCodes, vocabulary: searchVocabulary });
 
-	function findCode(code: string, { fuel }: VehicleCriteria): CodeInfo | null {
-		const entry = entries.find((candidate) => candidate.code === code);
-		const firstCheck = entry?.firstChecks.find(({ fuels }) => !fuel || !fuels || fuels.includes(fuel));
-		if (!entry || !firstCheck) return null;
-		const causes = entry.causes.filter(({ fuels }) => !fuel || !fuels || fuels.includes(fuel));
-		const { system, title, explanation, symptoms, urgency, isSafetyCritical = false } = entry;
+	function findGenericEntry(code: string): CatalogEntry | undefined {
+		const mappedCode = mappedCodesByCode.get(code);
+		return mappedCode ? composeEntry(mappedCode) : writtenEntriesByCode.get(code);
+	}
+
+	function findCode(code: string, vehicle: VehicleCriteria): CodeInfo | null {
+		const make = normalizeMake(vehicle.make ?? "");
+		const manufacturerEntry = manufacturerEntries.find((entry) => entry.code === code && entry.makes.includes(make));
+		const entry = manufacturerEntry ?? findGenericEntry(code);
+		if (!entry) return null;
+
+		const override = findOverride(overrides, code, vehicle);
 		return {
 			code,
-			system,
-			title,
-			explanation,
-			symptoms,
-			baseUrgency: urgency,
-			isSafetyCritical,
-			causes,
-			firstCheck,
-			definingMake: null,
-			override: null,
+			system: entry.system,
+			title: entry.title,
+			explanation: entry.explanation,
+			symptoms: entry.symptoms,
+			baseUrgency: entry.urgency,
+			isSafetyCritical: entry.isSafetyCritical ?? false,
+			...selectFuelAdvice(override ?? entry, vehicle.fuel),
+			definingMake: manufacturerEntry ? make : null,
+			override: override && { urgency: override.urgency, note: override.note },
 		};
 	}
 
-	return {
-		findCode,
-		searchCodes: (query) =>
-			entries
-				.filter(({ code, title }) => `${code} ${title}`.toLowerCase().includes(query.trim().toLowerCase()))
-				.map(({ code, system, title, urgency }) => ({ code, system, title, urgency, definingMake: null })),
-	};
+	function searchCodes(query: string, vehicle: VehicleCriteria): CodeSummary[] {
+		const codes = search(query, normalizeMake(vehicle.make ?? ""));
+		return codes.flatMap((code) => findCode(code, vehicle) ?? []).map(summarizeCode);
+	}
+
+	return { findCode, searchCodes };
+}
+
+function summarizeCode({ code, system, title, definingMake, baseUrgency, override }: CodeInfo): CodeSummary {
+	return { code, system, title, definingMake, urgency: override?.urgency ?? baseUrgency };
 }

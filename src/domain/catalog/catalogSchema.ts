@@ -51,10 +51,12 @@ const adviceSchema = z.strictObject({
 });
 
 /** A part of the car. Its codes are composed from it, a failure mode and a position. */
-export const componentSchema = adviceSchema.extend({
+const componentSchema = adviceSchema.extend({
 	id: z.string(),
 	name: z.string(),
 	role: z.string(),
+	/** What the part's letter or number means, where the general note is not enough. */
+	labelNote: z.string().optional(),
 	/** The fuels of the vehicles that have this part. */
 	fuels: fuelsSchema,
 	/** Where a driver can safely see the part's plug under the bonnet. */
@@ -69,13 +71,80 @@ export const componentSchema = adviceSchema.extend({
 });
 
 /** A fault that no shared failure mode describes. Its codes differ only in position. */
-export const conditionSchema = adviceSchema.partial().extend({
+const conditionSchema = adviceSchema.partial().extend({
 	id: z.string(),
 	/** The component or complete condition that supplies the fields omitted here. */
 	basedOn: z.string().optional(),
 	title: z.string(),
 	explanation: z.string(),
+	labelNote: z.string().optional(),
 	urgency: ratedUrgencySchema,
 	isSafetyCritical: z.literal(true).optional(),
 	fuels: fuelsSchema,
 });
+
+/** "part" stands for the component's `isPart` cause, and "component" for all its causes. */
+const causeTemplatesSchema = z.array(z.union([z.enum(["part", "component"]), causesSchema.element])).nonempty();
+
+/** A way in which many components fail. docs/catalogue.md lists the slots of its texts. */
+const failureModeSchema = z.strictObject({
+	id: z.string(),
+	title: z.string(),
+	explanation: z.string(),
+	system: vehicleSystemSchema.optional(),
+	symptoms: z.string().optional(),
+	minimumUrgency: ratedUrgencySchema.optional(),
+	/** The first check is the component's plug, if it has a `location`. */
+	isWiringFault: z.literal(true).optional(),
+	causes: causeTemplatesSchema,
+	/** Replaces `causes` for a component with `isSealed`. */
+	sealedCauses: causeTemplatesSchema.optional(),
+	firstChecks: firstChecksSchema.optional(),
+});
+
+const positionSchema = z.strictObject({ id: z.string(), label: z.string(), note: z.string().optional() });
+
+/** A code, its optional label and its position ids, such as "P0192 A" or "P2088 camshaftA bank1". */
+const codeReferencesSchema = z.array(z.string().regex(/^[PU][0-3][0-9A-F]{3}( [\w/]+)*$/));
+
+const codeMappingSchema = z.strictObject({
+	/** By component id, then by failure mode id. */
+	components: z.record(z.string(), z.record(z.string(), codeReferencesSchema)),
+	conditions: z.record(z.string(), codeReferencesSchema),
+});
+
+const searchVocabularySchema = z.strictObject({
+	/** Among equally good matches these come first, in this order. */
+	frequentCodes: z.array(troubleCodeSchema),
+	/** The catalogue's term, and the phrases that people type for it. */
+	synonyms: z.record(z.string(), z.array(z.string())),
+	ignoredWords: z.array(z.string()),
+});
+
+const systemDataSchema = z.strictObject({
+	system: vehicleSystemSchema,
+	writtenEntries: z.array(writtenEntrySchema),
+	components: z.array(componentSchema),
+	conditions: z.array(conditionSchema),
+	codeMapping: codeMappingSchema,
+});
+
+export const catalogDataSchema = z.strictObject({
+	systems: z.array(systemDataSchema),
+	failureModes: z.array(failureModeSchema),
+	positions: z.array(positionSchema),
+	manufacturerEntries: z.array(manufacturerEntrySchema),
+	overrides: z.array(overrideSchema),
+	searchVocabulary: searchVocabularySchema,
+});
+
+export type Advice = z.infer<typeof adviceSchema>;
+export type WrittenEntry = z.infer<typeof writtenEntrySchema>;
+export type ManufacturerEntry = z.infer<typeof manufacturerEntrySchema>;
+export type Override = z.infer<typeof overrideSchema>;
+export type Component = z.infer<typeof componentSchema>;
+export type Condition = z.infer<typeof conditionSchema>;
+export type FailureMode = z.infer<typeof failureModeSchema>;
+export type Position = z.infer<typeof positionSchema>;
+export type SearchVocabulary = z.infer<typeof searchVocabularySchema>;
+export type CatalogData = z.infer<typeof catalogDataSchema>;

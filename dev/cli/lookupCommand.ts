@@ -1,0 +1,70 @@
+import { createInterface } from "node:readline";
+import { parseArgs } from "node:util";
+import { z } from "zod";
+import { loadCatalog } from "@/domain/catalog/catalog";
+import type { Catalog, VehicleCriteria } from "@/domain/catalog/codeInfo";
+import { parseCodeInput } from "@/domain/catalog/codeInput";
+import { describeCodeStructure } from "@/domain/catalog/codeStructure";
+import { resolveUrgency, type Urgency } from "@/domain/codes/urgency";
+import { fuelSchema } from "@/domain/vehicle/vehicle";
+
+type LookupResult =
+	| {
+			code: string;
+			title: string | null;
+			explanation: string;
+			urgency: Urgency;
+			causes: string[];
+			firstCheck: string | null;
+	  }
+	| { code: string; error: "invalidCode" };
+
+const optionsSchema = z.object({
+	make: z.string().optional(),
+	model: z.string().optional(),
+	year: z
+		.string()
+		.regex(/^\d{4}$/, "Expected a four-digit year")
+		.transform(Number)
+		.optional(),
+	fuel: fuelSchema.optional(),
+});
+
+/** Prints one JSON line for each code on stdin, rated as a stored code. */
+export async function runLookupCommand(args: string[]): Promise<void> {
+	const vehicle = parseVehicleOptions(args);
+	const catalog = loadCatalog();
+	for await (const line of createInterface({ input: process.stdin })) {
+		if (line.trim() !== "") console.log(JSON.stringify(lookUpCode(catalog, line.trim(), vehicle)));
+	}
+}
+
+function parseVehicleOptions(args: string[]): VehicleCriteria {
+	const { values } = parseArgs({
+		args,
+		options: {
+			make: { type: "string" },
+			model: { type: "string" },
+			year: { type: "string" },
+			fuel: { type: "string" },
+		},
+	});
+	const result = optionsSchema.safeParse(values);
+	if (!result.success) throw new Error(z.prettifyError(result.error));
+	return result.data;
+}
+
+function lookUpCode(catalog: Catalog, text: string, vehicle: VehicleCriteria): LookupResult {
+	const code = parseCodeInput(text);
+	if (!code) return { code: text, error: "invalidCode" };
+
+	const codeInfo = catalog.findCode(code, vehicle);
+	return {
+		code,
+		title: codeInfo?.title ?? null,
+		explanation: codeInfo?.explanation ?? describeCodeStructure(code).description,
+		urgency: resolveUrgency({ codeInfo, kinds: ["stored"], freezeFrame: null }).urgency,
+		causes: codeInfo?.causes.map((cause) => cause.text) ?? [],
+		firstCheck: codeInfo?.firstCheck.text ?? null,
+	};
+}

@@ -1,0 +1,30 @@
+import { parseCodeInput, parseCodePrefix } from "./codeInput";
+
+describe("parseCodeInput", () => {
+	it.each([
+		["p0301", "P0301"],
+		[" P 0301", "P0301"],
+		["PO301", "P0301"],
+		["0301", "P0301"],
+		["P-0301\r", "P0301"],
+		["\uFEFFP0301", "P0301"],
+		["poa8o", "P0A80"],
+		["u0100", "U0100"],
+	])("reads %j as %s", (text, expectedCode) => {
+		expect(parseCodeInput(text)).toBe(expectedCode);
+	});
+
+	it.each(["", "P030", "P03011", "P4301", "X0301", "P03G1", "misfire"])("rejects %j", (text) => {
+		expect(parseCodeInput(text)).toBeNull();
+	});
+});
+
+describe("parseCodePrefix", () => {
+	it("accepts the start of a code", () => {
+		expect(parseCodePrefix("po3")).toBe("P03");
+	});
+
+	it.each(["po", "coo", "O2"])("treats %j as a word", (text) => {
+		expect(parseCodePrefix(text)).toBeNull();
+	});
+});

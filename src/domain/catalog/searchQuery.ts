@@ -1,0 +1,52 @@
+import type { SearchVocabulary } from "./catalogSchema";
+
+/** One reading of a query. Each string is a substring to look for in normalised text. */
+export interface SearchQuery {
+	terms: string[];
+	phrase: string;
+}
+
+/** A label or number matches only as a whole word: "cylinder 1" must not find cylinder 12. */
+const LABEL_PATTERN = /^([a-z]|\d+)$/;
+
+/** Returns the words of `text` in lower case, with one space before and after each. */
+export function normalizeSearchText(text: string): string {
+	return ` ${text.toLowerCase()} `.replace(/[^a-z0-9]+/g, " ");
+}
+
+/** Returns a function that reads a query in the catalogue's own terms and, if that differs, also as typed. */
+export function createQueryParser({ synonyms, ignoredWords }: SearchVocabulary): (text: string) => SearchQuery[] {
+	const termsBySynonym = new Map(
+		Object.entries(synonyms).flatMap(([term, phrases]) => phrases.map((phrase) => [phrase, term] as const)),
+	);
+	const longestFirst = [...termsBySynonym.keys()].sort((a, b) => b.length - a.length);
+	const synonymPattern = new RegExp(`\\b(${longestFirst.join("|")})s?\\b`, "g");
+
+	return (text) => {
+		const typedText = normalizeSearchText(text);
+		const translatedText = typedText.replace(
+			synonymPattern,
+			(match, phrase: string) => termsBySynonym.get(phrase) ?? match,
+		);
+		const typedWords = splitWords(typedText);
+		const translatedWords = splitWords(translatedText).filter((word) => !ignoredWords.includes(word));
+		const readings = translatedWords.join() === typedWords.join() ? [typedWords] : [translatedWords, typedWords];
+		return readings.filter((words) => words.length > 0).map(buildQuery);
+	};
+}
+
+function splitWords(normalizedText: string): string[] {
+	return normalizedText.split(" ").filter((word) => word !== "");
+}
+
+function buildQuery(words: string[]): SearchQuery {
+	const phrase = ` ${words.join(" ")}`;
+	return {
+		terms: words.map((word) => (LABEL_PATTERN.test(word) ? ` ${word} ` : ` ${removePluralSuffix(word)}`)),
+		phrase: /\d$/.test(phrase) ? `${phrase} ` : removePluralSuffix(phrase),
+	};
+}
+
+function removePluralSuffix(text: string): string {
+	return text.replace(/([a-z]{2}[a-rt-z])s$/, "$1");
+}
