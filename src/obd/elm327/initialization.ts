@@ -5,7 +5,7 @@ import { findBanner } from "./responseText";
 import { assumeDefaultTiming } from "./responseTiming";
 
 const RESET_TIMEOUT_MS = 5000;
-const MAX_RECOVERY_COUNT = 2;
+const MAX_RECOVERY_COUNT = 3;
 
 /** Runs `action` on a synchronised adapter. If it throws `DesynchronizedError`, recovers and runs it again. */
 export type RunWithRecovery = <Result>(action: () => Promise<Result>) => Promise<Result>;

@@ -1,6 +1,6 @@
-const INITIAL_SKIP_COUNT = 8;
+const INITIAL_SKIP_COUNT = 32;
 const GROWTH_FACTOR = 8;
-const MAX_SKIP_COUNT = 512;
+const MAX_SKIP_COUNT = 2048;
 
 /** Suspends an optimisation after each failure, for a number of uses that grows exponentially. */
 export interface Backoff {

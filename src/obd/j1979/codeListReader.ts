@@ -1,4 +1,4 @@
-import type { CodeKind, CodeList } from "@/domain/codes/codeScan";
+import type { CodeKind, CodeList, ReadState } from "@/domain/codes/codeScan";
 import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import type { ElmChannel } from "../elm327/elmChannel";
 import { isCanProtocol } from "../frames/protocolFamily";
@@ -10,27 +10,22 @@ import { confirmVehicleResponds } from "./vehiclePresence";
 export const REQUEST_BY_CODE_KIND: Record<CodeKind, string> = { stored: "03", pending: "07", permanent: "0A" };
 
 const MAX_ATTEMPT_COUNT = 3;
-/** An ECU that is silent this many times, while it answers other requests, has nothing to report. */
-const CONCLUSIVE_SILENCE_COUNT = 2;
+/** A response that could hide a loss is accepted the second time, if every ECU still answers other requests. */
+const REQUIRED_CONFIRMATION_COUNT = 2;
+const LEGACY_CODES_PER_MESSAGE = 3;
 
-export interface StoredCodesResult {
-	stored: CodeList;
+export interface CodeListResult {
+	list: CodeList;
 	/** The ECUs that sent a list, even an empty one. */
 	listingAddresses: string[];
 }
 
-interface ListResult {
-	isComplete: boolean;
-	codes: string[];
-	listingAddresses: string[];
-}
-
 /** Each ECU must list as many codes as it counted in PID 01. One whose count is unknown must send a list. */
-export async function readStoredCodes(
+export function readStoredCodes(
 	channel: ElmChannel,
 	profile: VehicleProfile,
 	dtcCountByAddress: Map<string, number>,
-): Promise<StoredCodesResult> {
+): Promise<CodeListResult> {
 	const addresses = [...getSupportingAddresses(profile, MONITOR_STATUS_PID), ...dtcCountByAddress.keys()];
 	const hasExpectedCodes = ({ codesByAddress }: CodeResponse): boolean =>
 		(addresses.length > 0 || codesByAddress.size > 0) &&
@@ -38,8 +33,7 @@ export async function readStoredCodes(
 			const count = dtcCountByAddress.get(address);
 			return count === undefined ? codesByAddress.has(address) : (codesByAddress.get(address)?.length ?? 0) >= count;
 		});
-	const result = await readCodeList(channel, profile, "stored", hasExpectedCodes);
-	return { stored: toCodeList(result), listingAddresses: result.listingAddresses };
+	return readCodeList(channel, profile, "stored", hasExpectedCodes);
 }
 
 /**
@@ -54,14 +48,11 @@ export async function readPendingCodes(
 	const expectedAddresses = isCanProtocol(profile.protocol) ? storedListingAddresses : [];
 	const hasExpectedCodes = ({ answeredAddresses }: CodeResponse): boolean =>
 		answeredAddresses.length === 0 || includesAll(answeredAddresses, expectedAddresses);
-	return toCodeList(await readCodeList(channel, profile, "pending", hasExpectedCodes));
+	return (await readCodeList(channel, profile, "pending", hasExpectedCodes)).list;
 }
 
-/** Most cars before 2010 keep no permanent codes, which reads as "unsupported". */
 export async function readPermanentCodes(channel: ElmChannel, profile: VehicleProfile): Promise<CodeList> {
-	const result = await readCodeList(channel, profile, "permanent", () => true);
-	const isUnsupported = result.isComplete && result.listingAddresses.length === 0;
-	return isUnsupported ? { state: "unsupported", codes: [] } : toCodeList(result);
+	return (await readCodeList(channel, profile, "permanent", () => true)).list;
 }
 
 /** Repeats the request until one response is conclusive. Codes from every attempt are kept. */
@@ -70,13 +61,13 @@ async function readCodeList(
 	profile: VehicleProfile,
 	kind: CodeKind,
 	hasExpectedCodes: (response: CodeResponse) => boolean,
-): Promise<ListResult> {
+): Promise<CodeListResult> {
 	const emissionsAddresses = getSupportingAddresses(profile, MONITOR_STATUS_PID);
 	const responses: CodeResponse[] = [];
-	let silenceCount = 0;
+	const isCan = isCanProtocol(profile.protocol);
+	let confirmationCount = 0;
 	while (responses.length < MAX_ATTEMPT_COUNT) {
-		// A K-line or J1850 list has no length, so a short wait could cut it off unnoticed.
-		const wait = responses.length === 0 && isCanProtocol(profile.protocol) ? "shortest" : "full";
+		const wait = responses.length === 0 && isCan ? "shortest" : "full";
 		const response = decodeCodeResponse(await channel.requestObd(REQUEST_BY_CODE_KIND[kind], wait), profile.protocol);
 		responses.push(response);
 
@@ -84,26 +75,35 @@ async function readCodeList(
 		const heardAddresses = responses.flatMap((attempt) => attempt.heardAddresses);
 		const isValid = isIntact && includesAll(answeredAddresses, heardAddresses) && hasExpectedCodes(response);
 		const hasSilentEcu = answeredAddresses.length === 0 || !includesAll(answeredAddresses, emissionsAddresses);
-		if (isValid && !hasSilentEcu) return mergeResponses(responses, true);
+		const couldHideLoss = hasSilentEcu || (!isCan && hasFullLastMessage(response));
+		if (isValid && !couldHideLoss) return mergeResponses(responses, getConclusiveState(kind, response));
 
 		const respondingAddresses = await confirmVehicleResponds(channel);
-		if (isValid && includesAll(respondingAddresses, emissionsAddresses)) silenceCount++;
-		if (silenceCount === CONCLUSIVE_SILENCE_COUNT) return mergeResponses(responses, true);
+		if (isValid && includesAll(respondingAddresses, emissionsAddresses)) confirmationCount++;
+		if (confirmationCount === REQUIRED_CONFIRMATION_COUNT) {
+			return mergeResponses(responses, getConclusiveState(kind, response));
+		}
 	}
-	return mergeResponses(responses, false);
+	return mergeResponses(responses, "incomplete");
 }
 
-function mergeResponses(responses: CodeResponse[], isComplete: boolean): ListResult {
+/** A K-line or J1850 list has no length, so a full last message may have been followed by one that was lost. */
+function hasFullLastMessage({ codesByAddress }: CodeResponse): boolean {
+	return [...codesByAddress.values()].some(({ length }) => length > 0 && length % LEGACY_CODES_PER_MESSAGE === 0);
+}
+
+/** Most cars before 2010 keep no permanent codes, and ignore the request for them. */
+function getConclusiveState(kind: CodeKind, { codesByAddress, answeredAddresses }: CodeResponse): ReadState {
+	if (codesByAddress.size > 0) return "complete";
+	return kind === "permanent" || answeredAddresses.length > 0 ? "unsupported" : "complete";
+}
+
+function mergeResponses(responses: CodeResponse[], state: ReadState): CodeListResult {
 	const lists = responses.flatMap(({ codesByAddress }) => [...codesByAddress]);
 	return {
-		isComplete,
-		codes: [...new Set(lists.flatMap(([, codes]) => codes))].sort(),
+		list: { state, codes: [...new Set(lists.flatMap(([, codes]) => codes))].sort() },
 		listingAddresses: [...new Set(lists.map(([address]) => address))],
 	};
-}
-
-function toCodeList({ isComplete, codes }: ListResult): CodeList {
-	return { state: isComplete ? "complete" : "incomplete", codes };
 }
 
 function includesAll(addresses: string[], expectedAddresses: string[]): boolean {

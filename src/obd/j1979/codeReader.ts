@@ -34,7 +34,7 @@ export async function readCodesOnChannel(
 
 	const { emissionsStatus, dtcCountByAddress } = await readEmissionsStatus(channel, profile);
 	reportField({ emissionsStatus });
-	const { stored, listingAddresses } = await readStoredCodes(channel, profile, dtcCountByAddress);
+	const { list: stored, listingAddresses } = await readStoredCodes(channel, profile, dtcCountByAddress);
 	reportField({ stored });
 	reportField({ pending: await readPendingCodes(channel, profile, listingAddresses) });
 	reportField({ permanent: await readPermanentCodes(channel, profile) });

@@ -14,12 +14,19 @@ export interface CodeResponse {
 	answeredAddresses: string[];
 	/** ECUs that sent anything. */
 	heardAddresses: string[];
-	/** Nothing was lost, damaged or refused for a reason other than lack of support. */
 	isIntact: boolean;
 }
 
+/** Returns whether nothing was lost, damaged, or refused for a reason other than lack of support. */
+export function isResponseIntact({ error, negativeResponses }: ElmResponse): boolean {
+	return (
+		INTACT_RESPONSE_ERRORS.includes(error) &&
+		negativeResponses.every(({ code }) => UNSUPPORTED_RESPONSE_CODES.includes(code))
+	);
+}
+
 export function decodeCodeResponse(response: ElmResponse, protocol: Protocol): CodeResponse {
-	const { messages, negativeResponses, incompleteAddresses, error } = response;
+	const { messages, negativeResponses, incompleteAddresses } = response;
 	// A repeated line must not make up for a lost one when the codes are counted.
 	const distinctMessages = new Map(messages.map((message) => [`${message.address}:${message.bytes}`, message]));
 	const lists = [...distinctMessages.values()].map(({ address, bytes }) => ({
@@ -35,9 +42,6 @@ export function decodeCodeResponse(response: ElmResponse, protocol: Protocol): C
 		codesByAddress,
 		answeredAddresses: [...codesByAddress.keys(), ...unsupported.map(({ address }) => address)],
 		heardAddresses: [...[...messages, ...negativeResponses].map(({ address }) => address), ...incompleteAddresses],
-		isIntact:
-			INTACT_RESPONSE_ERRORS.includes(error) &&
-			unsupported.length === negativeResponses.length &&
-			lists.every(({ codes }) => codes !== null),
+		isIntact: isResponseIntact(response) && lists.every(({ codes }) => codes !== null),
 	};
 }

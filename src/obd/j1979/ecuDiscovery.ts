@@ -2,11 +2,10 @@ import { ConnectionError } from "@/domain/adapter/connectionFailure";
 import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import type { ElmChannel } from "../elm327/elmChannel";
 import { buildPidRequest, findRecord, type PidRecord, splitPidRecords } from "./pidRecords";
-import { BITMAP_PIDS, decodeSupportBitmap, getSupportingAddresses } from "./supportedPids";
+import { BITMAP_PIDS, decodeSupportBitmap, FIRST_BITMAP_PID, getSupportingAddresses } from "./supportedPids";
 
 type Ecus = VehicleProfile["ecus"];
 
-const FIRST_BITMAP_PID = "00";
 const MAX_ATTEMPT_COUNT = 3;
 /** Nothing says how many ECUs a car has, so the responses of two requests are combined. */
 const ENUMERATION_RESPONSE_COUNT = 2;

@@ -1,20 +1,17 @@
 import type { CodeReading, FreezeFrame } from "@/domain/codes/codeScan";
 import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import type { ElmChannel } from "../elm327/elmChannel";
-import { createPidReader, type PidReader } from "./pidReader";
-import { decodeSensorValue, findRecord, type PidRecord } from "./pidRecords";
-import { SENSORS } from "./sensorTable";
-import { decodeSupportBitmap, getSupportingAddresses, isPidSupported } from "./supportedPids";
+import { isResponseIntact } from "./codeResponse";
+import { createPidReader, type IsPidAnswered } from "./pidReader";
+import { buildPidRequest, decodeSensorValue, findRecord, type PidRecord } from "./pidRecords";
+import { findSensor, SENSORS } from "./sensorTable";
+import { decodeSupportBitmap, FIRST_BITMAP_PID } from "./supportedPids";
 import { decodeTroubleCode } from "./troubleCodes";
 
 export const FREEZE_FRAME_CODE_PID = "02";
-const BITMAP_PID = "00";
-
-/** The standard content of a freeze frame: load, temperatures, fuel trims, pressures, speeds, timing and air. */
-const VALUE_PIDS = ["04", "05", "06", "07", "08", "09", "0A", "0B", "0C", "0D", "0E", "0F", "10", "11"];
-
-/** These fill the spare room in the request for the code. */
-const FIRST_REQUEST_PIDS = ["04", "05"];
+const ENGINE_LOAD_PID = "04";
+/** The first bitmap, which covers the standard content of a freeze frame, ends here. */
+const LAST_FRAME_PID = "1F";
 
 /** Reads the freeze frame of each ECU that has one. An ECU that counted a stored code is expected to respond. */
 export async function readFreezeFrames(
@@ -27,41 +24,42 @@ export async function readFreezeFrames(
 	const hasExpectedCodes = (records: PidRecord[]): boolean =>
 		records.some(({ pid }) => pid === FREEZE_FRAME_CODE_PID) &&
 		expectedAddresses.every((address) => findRecord(records, FREEZE_FRAME_CODE_PID, address) !== null);
+	// Only the code is required here. The bitmap and the load, which every frame holds, use the request's spare bytes.
 	const records = await reader.readAll(
 		channel,
-		[FREEZE_FRAME_CODE_PID, ...FIRST_REQUEST_PIDS.filter((pid) => isPidSupported(profile, pid))],
+		[FREEZE_FRAME_CODE_PID, FIRST_BITMAP_PID, ENGINE_LOAD_PID],
 		(pid, candidates) => pid !== FREEZE_FRAME_CODE_PID || hasExpectedCodes(candidates),
 	);
-	if (records.length === 0 && expectedAddresses.length === 0) return { state: "unsupported", frames: [] };
+	if (expectedAddresses.length === 0 && !hasExpectedCodes(records)) {
+		return { state: (await confirmUnsupported(channel)) ? "unsupported" : "incomplete", frames: [] };
+	}
 
 	const frames: FreezeFrame[] = [];
 	let isComplete = hasExpectedCodes(records);
 	for (const address of new Set(records.map((record) => record.address))) {
 		const code = decodeTroubleCode(findRecord(records, FREEZE_FRAME_CODE_PID, address)?.bytes ?? []);
 		if (code === null) continue;
-		const isUnread = (pid: string): boolean =>
-			getSupportingAddresses(profile, pid).includes(address) && findRecord(records, pid, address) === null;
-		records.push(...(await readFromEcu(channel, reader, address, VALUE_PIDS.filter(isUnread))));
+		const isAnswered: IsPidAnswered = (pid, candidates) => findRecord(candidates, pid, address) !== null;
+		const unreadPids = listFramePids(profile, records, address).filter((pid) => !isAnswered(pid, records));
+		records.push(...(await reader.readAll(channel, unreadPids, isAnswered)));
 		frames.push({ code, values: decodeValues(records, address) });
-		if (!(await confirmAbsentFromFrame(channel, reader, address, VALUE_PIDS.filter(isUnread)))) isComplete = false;
+		isComplete &&= unreadPids.every((pid) => isAnswered(pid, records));
 	}
 	return { state: isComplete ? "complete" : "incomplete", frames };
 }
 
-function readFromEcu(channel: ElmChannel, reader: PidReader, address: string, pids: string[]): Promise<PidRecord[]> {
-	return reader.readAll(channel, pids, (pid, records) => findRecord(records, pid, address) !== null);
+/** Tells a car that does not answer service 02 from responses that were lost. */
+async function confirmUnsupported(channel: ElmChannel): Promise<boolean> {
+	const response = await channel.requestObd(buildPidRequest("02", [FREEZE_FRAME_CODE_PID]), "full");
+	return response.messages.length === 0 && isResponseIntact(response);
 }
 
-/** Returns whether the frame's own bitmap shows that it holds none of `pids`, so that no value was lost. */
-async function confirmAbsentFromFrame(
-	channel: ElmChannel,
-	reader: PidReader,
-	address: string,
-	pids: string[],
-): Promise<boolean> {
-	if (pids.length === 0) return true;
-	const bitmap = findRecord(await readFromEcu(channel, reader, address, [BITMAP_PID]), BITMAP_PID, address);
-	return bitmap !== null && !decodeSupportBitmap(BITMAP_PID, bitmap.bytes).some((pid) => pids.includes(pid));
+/** Returns the sensors in the frame's bitmap or, without one, those that the ECU reports live. */
+function listFramePids(profile: VehicleProfile, records: PidRecord[], address: string): string[] {
+	const bitmap = findRecord(records, FIRST_BITMAP_PID, address);
+	const livePids = profile.ecus.find((ecu) => ecu.address === address)?.supportedPids ?? [];
+	const pids = bitmap ? decodeSupportBitmap(FIRST_BITMAP_PID, bitmap.bytes) : livePids;
+	return pids.filter((pid) => pid <= LAST_FRAME_PID && findSensor(pid) !== null);
 }
 
 function decodeValues(records: PidRecord[], address: string): FreezeFrame["values"] {

@@ -21,7 +21,7 @@ export interface PidReaderOptions {
 export type IsPidAnswered = (pid: string, records: PidRecord[]) => boolean;
 
 /**
- * Reads PIDs with two optimisations: several PIDs per request, and an early return from the adapter's wait.
+ * Reads PIDs with three optimisations: several PIDs per request, a response-count digit and the shortest wait.
  * Whatever is missing is asked for again without them, and an optimisation that lost a value is suspended.
  */
 export interface PidReader {
@@ -34,7 +34,8 @@ export interface PidReader {
 export function createPidReader({ profile, service, usesResponseCount }: PidReaderOptions): PidReader {
 	const responseCounter = createResponseCounter(profile, service);
 	const multiPid = createBackoff();
-	const earlyReturn = createBackoff();
+	const responseCount = createBackoff();
+	const shortWait = createBackoff();
 	/** PIDs that the fallbacks could not read either get them less often, so that they do not slow the others. */
 	const fallbacksBySilentPid = new Map<string, Backoff>();
 
@@ -45,29 +46,35 @@ export function createPidReader({ profile, service, usesResponseCount }: PidRead
 		return Array.from({ length: batchCount }, (_, index) => pids.slice(getStartIndex(index), getStartIndex(index + 1)));
 	}
 
-	async function requestPids(channel: ElmChannel, pids: string[], wait: ResponseWait): Promise<PidRecord[]> {
-		const digit = wait === "shortest" && usesResponseCount ? responseCounter.getDigit(pids) : "";
+	async function requestPids(
+		channel: ElmChannel,
+		pids: string[],
+		wait: ResponseWait,
+		digit = "",
+	): Promise<PidRecord[]> {
 		const { messages } = await channel.requestObd(buildPidRequest(service, pids) + digit, wait);
 		if (wait === "full") responseCounter.observeResponse(pids, messages);
 		return messages.flatMap((message) => splitPidRecords(message, service, pids));
 	}
 
 	async function readBatch(channel: ElmChannel, pids: string[], isAnswered: IsPidAnswered): Promise<PidRecord[]> {
-		const isEarlyReturn = earlyReturn.tryUse();
-		const records = await requestPids(channel, pids, isEarlyReturn ? "shortest" : "adaptive");
+		const digit = usesResponseCount && responseCount.tryUse() ? responseCounter.getDigit(pids) : "";
+		const records = await requestPids(channel, pids, shortWait.tryUse() ? "shortest" : "adaptive", digit);
 		const isMissing = (pid: string): boolean => !isAnswered(pid, records);
 		const retryPids = pids.filter(isMissing).filter((pid) => fallbacksBySilentPid.get(pid)?.tryUse() ?? true);
 		if (retryPids.length === 0) return records;
 
 		if (records.length === 0) await confirmVehicleResponds(channel);
 		records.push(...(await requestPids(channel, pids, "full")));
-		if (isEarlyReturn && !retryPids.every(isMissing)) earlyReturn.reportFailure();
+		const missingPids = retryPids.filter(isMissing);
+		if (missingPids.length < retryPids.length) (digit === "" ? shortWait : responseCount).reportFailure();
+		if (pids.length === 1) {
+			missingPids.forEach(reportSilentPid);
+			return records;
+		}
 
-		const singlePids = pids.length > 1 ? retryPids.filter(isMissing) : [];
-		for (const pid of singlePids) records.push(...(await requestPids(channel, [pid], "full")));
-		if (!singlePids.every(isMissing)) multiPid.reportFailure();
-
-		retryPids.filter(isMissing).forEach(reportSilentPid);
+		for (const pid of missingPids) records.push(...(await readBatch(channel, [pid], isAnswered)));
+		if (!missingPids.every(isMissing)) multiPid.reportFailure();
 		return records;
 	}
 

@@ -11,7 +11,7 @@ import type { VehicleSession } from "./vehicleSession";
 
 export const SLOW_SENSOR_INTERVAL_MS = 1000;
 /** For PIDs that are read only to decide whether a normal range applies. */
-const CONDITION_INTERVAL_MS = 3000;
+const CONDITION_INTERVAL_MS = 5000;
 /** ECUs refresh their values no faster than this, and the pause leaves the JavaScript thread time to draw. */
 const MIN_CYCLE_DURATION_MS = 25;
 

@@ -4,8 +4,9 @@ import { SENSORS, type Sensor } from "./sensorTable";
 
 const PIDS_PER_BITMAP = 32;
 
+export const FIRST_BITMAP_PID = "00";
 /** Each of these lists which of the next 32 PIDs an ECU supports. */
-export const BITMAP_PIDS = ["00", "20", "40", "60", "80", "A0"];
+export const BITMAP_PIDS = [FIRST_BITMAP_PID, "20", "40", "60", "80", "A0"];
 
 /** Decodes the four data bytes of `bitmapPid`. Service 06 lists its monitor IDs in the same way. */
 export function decodeSupportBitmap(bitmapPid: string, bytes: Bytes): string[] {
