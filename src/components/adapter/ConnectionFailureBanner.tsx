@@ -12,7 +12,6 @@ import { useAppContext } from "@/stores/hooks";
 
 const FAILURES_FIXED_IN_SETTINGS: ConnectionFailure[] = [
 	"bluetoothPermissionDenied",
-	"localNetworkPermissionDenied",
 	"bluetoothOff",
 	"locationServicesOff",
 ];
@@ -21,7 +20,6 @@ const FAILURE_ICONS: Partial<Record<ConnectionFailure, LucideIcon>> = {
 	bluetoothPermissionDenied: BluetoothOff,
 	bluetoothOff: BluetoothOff,
 	bluetoothUnsupported: BluetoothOff,
-	localNetworkPermissionDenied: WifiOff,
 	wifiUnreachable: WifiOff,
 	vehicleNotResponding: KeyRound,
 };

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 export const connectionFailureSchema = z.enum([
 	"bluetoothPermissionDenied",
-	"localNetworkPermissionDenied",
 	"bluetoothOff",
 	"bluetoothUnsupported",
 	"locationServicesOff",
@@ -22,7 +21,6 @@ export type ConnectionStep = (typeof CONNECTION_STEPS)[number];
 
 export const FAILED_STEP_BY_FAILURE: Record<ConnectionFailure, ConnectionStep> = {
 	bluetoothPermissionDenied: "phoneToAdapter",
-	localNetworkPermissionDenied: "phoneToAdapter",
 	bluetoothOff: "phoneToAdapter",
 	bluetoothUnsupported: "phoneToAdapter",
 	locationServicesOff: "phoneToAdapter",

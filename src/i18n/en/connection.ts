@@ -54,10 +54,6 @@ export const connection = {
 			message:
 				"Telltale uses Bluetooth only to reach your adapter. Allow it in settings, where Android calls it Nearby devices or Location.",
 		},
-		localNetworkPermissionDenied: {
-			title: "Local network permission needed",
-			message: "Telltale uses the local network only to reach your Wi-Fi adapter. Allow it in settings.",
-		},
 		bluetoothOff: { title: "Bluetooth is off", message: "Turn Bluetooth on and Telltale will carry on by itself." },
 		bluetoothUnsupported: {
 			title: "No Bluetooth Low Energy",

@@ -58,7 +58,7 @@ export const vehicle = {
 		notReported: "This car doesn't report its VIN, which is usual before about 2005. It can still be scanned.",
 	},
 	error: {
-		summary: "Not saved. Check the fields marked in red.",
+		summary: "Check the fields marked in red.",
 		yearFormat: "Enter the year as four digits, such as 2016.",
 		yearTooNew: "The year can't be later than {{lastYear}}.",
 		yearTooOld: "Cars from before {{firstYear}} don't have the standard diagnostic port that Telltale uses.",
