@@ -21,7 +21,7 @@ export interface IdentifiedSession {
 	vehicle: Vehicle;
 }
 
-/** The way to a car for every operation. Both methods reject with `ConnectionError` or `AbortError`. */
+/** The way to a car for every operation. The connect methods reject with `ConnectionError` or `AbortError`. */
 export interface VehicleAccess {
 	adapterPrompt: PromptStore<null, Adapter>;
 	identityPrompt: PromptStore<IdentityQuestion, Vehicle>;
@@ -29,6 +29,8 @@ export interface VehicleAccess {
 	connectToCar(cachedProfile: VehicleProfile | null, signal: AbortSignal): Promise<VehicleSession>;
 	/** Connects, and asks the user which vehicle this is unless the car matches `vehicleId`. */
 	connectToVehicle(vehicleId: string, signal: AbortSignal): Promise<IdentifiedSession>;
+	/** The vehicle of the latest `connectToVehicle`, which may have been deleted since. */
+	getActiveVehicleId(): string | null;
 }
 
 export function createVehicleAccess(
@@ -39,6 +41,7 @@ export function createVehicleAccess(
 	const adapterPrompt = createPromptStore<null, Adapter>();
 	const identityPrompt = createPromptStore<IdentityQuestion, Vehicle>();
 	let lastIdentified: IdentifiedSession | null = null;
+	let activeVehicleId: string | null = null;
 
 	async function connectToCar(cachedProfile: VehicleProfile | null, signal: AbortSignal): Promise<VehicleSession> {
 		const adapter = connectionStore.getPreferredAdapter() ?? (await adapterPrompt.promptUser(null, signal));
@@ -56,6 +59,7 @@ export function createVehicleAccess(
 	}
 
 	async function connectToVehicle(vehicleId: string, signal: AbortSignal): Promise<IdentifiedSession> {
+		activeVehicleId = vehicleId;
 		const savedProfile = storage.vehicleProfiles.findLatest(vehicleId)?.profile ?? null;
 		const session = await connectToCar(savedProfile, signal);
 		const { profile: connectedProfile } = session;
@@ -77,9 +81,10 @@ export function createVehicleAccess(
 			vehicleStore.saveVehicle(vehicle);
 		}
 		storage.vehicleProfiles.save({ vehicleId: vehicle.id, profile: connectedProfile });
+		activeVehicleId = vehicle.id;
 		lastIdentified = { session, vehicle };
 		return lastIdentified;
 	}
 
-	return { adapterPrompt, identityPrompt, connectToCar, connectToVehicle };
+	return { adapterPrompt, identityPrompt, connectToCar, connectToVehicle, getActiveVehicleId: () => activeVehicleId };
 }

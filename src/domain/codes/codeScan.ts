@@ -40,7 +40,7 @@ export const codeReadingSchema = z.object({
 
 export const codeScanSchema = scanMetadataSchema.extend({
 	/** What the user asked for. Every type reads the same data, so each one updates the vehicle's open codes. */
-	type: z.enum(["codes", "readiness", "usedCar"]),
+	type: z.enum(["codes", "fixCheck", "readiness", "usedCar"]),
 	reading: codeReadingSchema,
 });
 

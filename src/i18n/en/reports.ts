@@ -1,1 +1,4 @@
-export const reports = {} as const;
+export const reports = {
+	documentHeading: "Telltale: {{title}}",
+	textExport: "Text export",
+} as const;
