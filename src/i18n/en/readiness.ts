@@ -1,1 +1,20 @@
-export const readiness = {} as const;
+export const readiness = {
+	monitor: {
+		misfire: { name: "Misfire" },
+		fuelSystem: { name: "Fuel system" },
+		components: { name: "Sensors and circuits" },
+		catalyst: { name: "Catalyst" },
+		heatedCatalyst: { name: "Heated catalyst" },
+		evaporativeSystem: { name: "Evaporative system" },
+		secondaryAir: { name: "Secondary air" },
+		acRefrigerant: { name: "A/C refrigerant" },
+		oxygenSensor: { name: "Oxygen sensor" },
+		oxygenSensorHeater: { name: "Oxygen sensor heater" },
+		egr: { name: "EGR system" },
+		nmhcCatalyst: { name: "Oxidation catalyst" },
+		noxAftertreatment: { name: "NOx treatment" },
+		boostPressure: { name: "Boost pressure" },
+		exhaustGasSensor: { name: "Exhaust gas sensor" },
+		particulateFilter: { name: "Particulate filter" },
+	},
+} as const;
