@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { showToast, ToastHost } from "@/components/ui/ToastHost";
 import { ErrorBoundary } from "@/features/errors/ErrorBoundary";
+import { EntitlementGate } from "@/features/purchase/EntitlementGate";
 import { t } from "@/i18n";
 import { NavigationRoot } from "@/navigation/NavigationRoot";
 import type { Services } from "@/services/services";
@@ -40,7 +41,9 @@ export function App({ services }: { services: Services }): ReactNode {
 					<AppContextProvider value={context}>
 						<AppearanceProvider>
 							<ErrorBoundary>
-								<NavigationRoot />
+								<EntitlementGate>
+									<NavigationRoot />
+								</EntitlementGate>
 							</ErrorBoundary>
 							<ToastHost />
 						</AppearanceProvider>

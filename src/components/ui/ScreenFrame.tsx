@@ -46,26 +46,32 @@ export function ScreenFrame({
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
 	const isTabScreen = useIsTabScreen();
-	const padding = useScreenPadding({ isAtBottomEdge: true });
+	const { paddingHorizontal } = useScreenPadding({ isAtBottomEdge: false });
 	const backButton = !isTabScreen && (
 		<RoundButton icon={ArrowLeft} label={t("common.back")} onPress={() => navigation.goBack()} />
 	);
 
 	return (
 		<View style={styles.screen}>
-			<View style={[styles.header, { paddingHorizontal: padding.paddingHorizontal, paddingTop: insets.top + 8 }]}>
+			<View style={[styles.header, { paddingHorizontal, paddingTop: insets.top + 8 }]}>
 				<View style={styles.headerLeft}>{headerLeft ?? backButton}</View>
 				<View style={styles.headerCenter}>{headerCenter}</View>
 				<View style={styles.headerRight}>{headerRight}</View>
 				<EdgeFade edge="bottom" />
 			</View>
 			{children}
-			{footer && (
-				<View style={[styles.footer, padding]}>
-					<EdgeFade edge="top" />
-					{footer}
-				</View>
-			)}
+			{footer && <ScreenFooter>{footer}</ScreenFooter>}
+		</View>
+	);
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+	const styles = useThemedStyles(themedStyles);
+	const padding = useScreenPadding({ isAtBottomEdge: true });
+	return (
+		<View style={[styles.footer, padding]}>
+			<EdgeFade edge="top" />
+			{children}
 		</View>
 	);
 }

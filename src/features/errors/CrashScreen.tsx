@@ -12,7 +12,14 @@ import { t } from "@/i18n";
 export function CrashScreen({ errorText, onRestart }: { errorText: string; onRestart(): void }): ReactNode {
 	const { copyText } = useSharing();
 	return (
-		<StandaloneScreen>
+		<StandaloneScreen
+			footer={
+				<>
+					<Button label={t("errors.crash.restart")} onPress={onRestart} />
+					<Button variant="secondary" icon={Copy} label={t("errors.crash.copy")} onPress={() => copyText(errorText)} />
+				</>
+			}
+		>
 			<EmptyState
 				illustration={<IconTile icon={TriangleAlert} tone="warning" size="large" />}
 				title={t("errors.crash.title")}
@@ -20,8 +27,6 @@ export function CrashScreen({ errorText, onRestart }: { errorText: string; onRes
 			>
 				<RawText>{errorText}</RawText>
 			</EmptyState>
-			<Button label={t("errors.crash.restart")} onPress={onRestart} />
-			<Button variant="secondary" icon={Copy} label={t("errors.crash.copy")} onPress={() => copyText(errorText)} />
 		</StandaloneScreen>
 	);
 }
