@@ -6,7 +6,7 @@ import { getEngineLoadPercent, isMisfireCode } from "./urgency";
 /** The answer to "can I keep driving?". */
 export type Headline =
 	| { kind: RatedUrgency; mostSeriousCode: RatedCode }
-	| { kind: "notKnown"; reason: "incompleteScan" | "unratedCode" | "lightOnWithoutCode" }
+	| { kind: "notKnown"; reason: "incompleteScan" | "misfireLoadUnread" | "unratedCode" | "lightOnWithoutCode" }
 	| { kind: "noCodes" };
 
 export interface Diagnosis {
@@ -38,8 +38,8 @@ function selectHeadline(scan: CodeScan, codes: RatedCode[]): Headline {
 	const { emissionsStatus, stored } = scan.reading;
 
 	if (mostSeriousCode?.urgency === "fixNow") return { kind: "fixNow", mostSeriousCode };
-	if (!hasAllCodes(scan) || isMisfireLoadUnread(scan, activeCodes))
-		return { kind: "notKnown", reason: "incompleteScan" };
+	if (!hasAllCodes(scan)) return { kind: "notKnown", reason: "incompleteScan" };
+	if (isMisfireLoadUnread(scan, activeCodes)) return { kind: "notKnown", reason: "misfireLoadUnread" };
 	if (mostSeriousCode?.urgency === "unrated") return { kind: "notKnown", reason: "unratedCode" };
 	if (emissionsStatus.monitorStatus?.milOn && stored.codes.length === 0) {
 		return { kind: "notKnown", reason: "lightOnWithoutCode" };

@@ -13,6 +13,8 @@ export const urgency = {
 	notKnown: {
 		title: "Not known",
 		incompleteScan: "The scan couldn't read everything, so something serious may be missing. Scan again.",
+		misfireLoadUnread:
+			"The engine has misfired, and the snapshot that shows how badly couldn't be read. Get it seen today. A flashing or red light means stop.",
 		unratedCode: "Telltale can't rate every code it found, so this could be serious. Ask a garage before driving far.",
 		lightOnWithoutCode:
 			"The warning light is on, but no stored code explains it. Have a garage look before driving far.",
