@@ -1,0 +1,95 @@
+import { type CodeScan, type EmissionsStatus, isConclusive } from "@/domain/codes/codeScan";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import {
+	type Allowance,
+	getAllowance,
+	getRuleSet,
+	hasPermanentCodeRule,
+	listRequiredMonitors,
+	type RuleSet,
+} from "./inspectionRules";
+import { countSupportedMonitors, getMonitorResults, type MonitorResults } from "./monitorResults";
+import type { MonitorName } from "./monitorStatus";
+
+/** The answer to "would it pass the OBD part of an emissions test?". */
+export type ReadinessVerdict =
+	| { kind: "pass"; reason: "allComplete" }
+	| { kind: "pass"; reason: "withinAllowance"; incompleteCount: number }
+	| { kind: "likelyPass"; reason: "withinTransitionalAllowance" | "permanentCodeExempt" }
+	| { kind: "notReady"; reason: "tooManyIncomplete"; requiredCount: number; nextMonitor: MonitorName }
+	| { kind: "fail"; reason: "warningLightOn" | "permanentCode" }
+	| { kind: "unknown"; reason: "statusUnread" | "noSupportedMonitors" | "permanentCodesUnread" | "scanInterrupted" }
+	| { kind: "notApplicable"; reason: "electric" };
+
+interface ReadinessEvidence {
+	scan: CodeScan;
+	ruleSet: RuleSet;
+	allowance: Allowance;
+	/** Null when they were not read in full, or do not apply. */
+	monitors: MonitorResults | null;
+}
+
+export interface Readiness extends ReadinessEvidence {
+	verdict: ReadinessVerdict;
+}
+
+/** California ignores permanent codes after 15 warm-ups and 200 miles since the clear. */
+export const PERMANENT_CODE_EXEMPTION = { warmUpCount: 15, distanceKm: 322 };
+
+export function isReadinessApplicable({ fuel }: Vehicle): boolean {
+	return fuel !== "electric";
+}
+
+export function evaluateReadiness(scan: CodeScan, vehicle: Vehicle): Readiness {
+	const { emissionsStatus } = scan.reading;
+	const { monitorStatus } = emissionsStatus;
+	const isDiesel = monitorStatus ? monitorStatus.ignitionType === "compression" : vehicle.fuel === "diesel";
+	const evidence = {
+		scan,
+		ruleSet: getRuleSet(vehicle),
+		allowance: getAllowance(vehicle, isDiesel),
+		monitors: isReadinessApplicable(vehicle) ? getMonitorResults(emissionsStatus) : null,
+	};
+	return { ...evidence, verdict: selectVerdict(evidence, vehicle) };
+}
+
+/** A partial scan can prove a failure, but only a complete one can prove a pass. */
+function selectVerdict({ scan, ruleSet, allowance, monitors }: ReadinessEvidence, vehicle: Vehicle): ReadinessVerdict {
+	const { emissionsStatus, permanent } = scan.reading;
+	const hasInspectedPermanentCode = hasPermanentCodeRule(vehicle) && permanent.codes.length > 0;
+
+	if (!isReadinessApplicable(vehicle)) return { kind: "notApplicable", reason: "electric" };
+	if (emissionsStatus.monitorStatus?.milOn) return { kind: "fail", reason: "warningLightOn" };
+	if (hasInspectedPermanentCode && !isExemptFromPermanentCodes(emissionsStatus)) {
+		return { kind: "fail", reason: "permanentCode" };
+	}
+	if (monitors === null) return { kind: "unknown", reason: "statusUnread" };
+	if (countSupportedMonitors(monitors) === 0) return { kind: "unknown", reason: "noSupportedMonitors" };
+
+	const requiredMonitors = listRequiredMonitors(monitors.incomplete, allowance);
+	const [nextMonitor] = requiredMonitors;
+	if (nextMonitor) {
+		return { kind: "notReady", reason: "tooManyIncomplete", requiredCount: requiredMonitors.length, nextMonitor };
+	}
+	if (hasPermanentCodeRule(vehicle) && !isConclusive(permanent.state)) {
+		return { kind: "unknown", reason: "permanentCodesUnread" };
+	}
+	if (scan.status !== "complete") return { kind: "unknown", reason: "scanInterrupted" };
+	if (hasInspectedPermanentCode) return { kind: "likelyPass", reason: "permanentCodeExempt" };
+	return selectPassVerdict(monitors.incomplete.length, ruleSet);
+}
+
+function selectPassVerdict(incompleteCount: number, ruleSet: RuleSet): ReadinessVerdict {
+	if (incompleteCount === 0) return { kind: "pass", reason: "allComplete" };
+	// California has been phasing out its allowances since 1 October 2025.
+	if (ruleSet === "california") return { kind: "likelyPass", reason: "withinTransitionalAllowance" };
+	return { kind: "pass", reason: "withinAllowance", incompleteCount };
+}
+
+/** A counter that was not reported proves no exemption. */
+function isExemptFromPermanentCodes({ warmUpsSinceClear, distanceSinceClearKm }: EmissionsStatus): boolean {
+	return (
+		(warmUpsSinceClear ?? 0) >= PERMANENT_CODE_EXEMPTION.warmUpCount &&
+		(distanceSinceClearKm ?? 0) >= PERMANENT_CODE_EXEMPTION.distanceKm
+	);
+}

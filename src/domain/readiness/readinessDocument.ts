@@ -1,0 +1,30 @@
+import { describeWarningLight } from "@/domain/codes/diagnosisText";
+import { buildTextDocument, type TextDocument } from "@/domain/reports/textDocument";
+import type { UnitPreferences } from "@/domain/settings/settings";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import type { Readiness } from "./readiness";
+import { describeReadiness } from "./readinessText";
+
+export function buildReadinessDocument(
+	readiness: Readiness,
+	vehicle: Vehicle,
+	preferences: UnitPreferences,
+): TextDocument {
+	const { startedAt, status: scanStatus, reading } = readiness.scan;
+	const { title, reason, advice, progress, distanceSinceClear, monitors, rules } = describeReadiness(
+		readiness,
+		preferences,
+	);
+	const interruption = scanStatus === "complete" ? null : t("scan.interrupted.message");
+	const resultLines = [title, reason, advice, interruption, describeWarningLight(reading), distanceSinceClear];
+
+	return buildTextDocument({ title: t("readiness.title"), vehicle, startedAt }, [
+		{ heading: t("readiness.section.result"), lines: resultLines.filter((line) => line !== null) },
+		{
+			heading: progress ?? t("readiness.section.monitors"),
+			lines: monitors.map(({ name, status }) => `${name}: ${status}`),
+		},
+		{ heading: rules.name, lines: [rules.summary, rules.scope] },
+	]);
+}
