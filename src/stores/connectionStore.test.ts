@@ -98,3 +98,15 @@ it("does not remember an adapter that is forgotten while it connects", async () 
 
 	expect(findRememberedAdapter(storage)).toBeNull();
 });
+
+it("disconnects an adapter that has stopped responding", async () => {
+	const { store, simulator } = createConnectionFixture({ scenario: "misfire" });
+	store.reconnectAtLaunch();
+	await waitUntilSettled();
+	simulator.onCommand(() => simulator.injectFault({ kind: "noResponse" }));
+
+	store.testConnection(store.getPreferredAdapter());
+	await waitUntilSettled();
+
+	expect(store.getState()).toMatchObject({ status: "failed", failure: "adapterNotResponding" });
+});

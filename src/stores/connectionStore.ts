@@ -67,12 +67,24 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 		store.setState(nextState, true);
 	}
 
-	/** Ignores `changes` from a client that has since been disconnected. */
-	function updateConnection(client: ElmClient, changes: Partial<OpenConnection>): void {
+	/** Returns null for a client that has since been disconnected. */
+	function findConnection(client: ElmClient): OpenConnection | null {
 		const connection = store.getState();
-		if (connection.status !== "connected" || connection.client !== client) return;
+		return connection.status === "connected" && connection.client === client ? connection : null;
+	}
+
+	function updateConnection(client: ElmClient, changes: Partial<OpenConnection>): void {
+		const connection = findConnection(client);
+		if (!connection) return;
 		store.setState({ ...connection, ...changes }, true);
 		if (changes.adapter) storage.adapters.save(changes.adapter);
+	}
+
+	/** An adapter that is itself at fault is disconnected, so that the next attempt starts with a new link. */
+	function reportSessionFailure(client: ElmClient, failure: ConnectionFailure): void {
+		const connection = findConnection(client);
+		if (failure === "vehicleNotResponding") updateConnection(client, { vehicleLink: { status: "failed", failure } });
+		else if (connection) endAttempt({ status: "failed", adapter: connection.adapter, failure });
 	}
 
 	async function openClient(adapter: Adapter, signal: AbortSignal): Promise<ElmClient> {
@@ -126,10 +138,8 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 			});
 			return session;
 		} catch (error) {
-			const failure = getConnectionFailure(error);
-			updateConnection(client, {
-				vehicleLink: signal.aborted ? { status: "unchecked" } : { status: "failed", failure },
-			});
+			if (signal.aborted) updateConnection(client, { vehicleLink: { status: "unchecked" } });
+			else reportSessionFailure(client, getConnectionFailure(error));
 			throw error;
 		}
 	}
