@@ -10,10 +10,15 @@ export function serializeRecord<Item>(record: Item, schema: z.ZodType<Item>): st
 	return JSON.stringify({ version: FORMAT_VERSION, record: schema.parse(record) });
 }
 
+/** Every stored or restored record passes through here. Throws unless `envelope` holds a valid record of this format. */
+export function unwrapRecord<Item>(envelope: unknown, schema: z.ZodType<Item>): Item {
+	return schema.parse(envelopeSchema.parse(envelope).record);
+}
+
 /** Returns null when `text` is not JSON, has another format version or does not match `schema`. */
 export function parseRecord<Item>(text: string, schema: z.ZodType<Item>): Item | null {
 	try {
-		return schema.parse(envelopeSchema.parse(JSON.parse(text)).record);
+		return unwrapRecord(JSON.parse(text), schema);
 	} catch {
 		return null;
 	}

@@ -13,6 +13,7 @@ export interface RepositoryDefinition<Item> {
 export interface RepositoryDependencies {
 	keyValueStore: KeyValueStore;
 	storageKeys: string[];
+	isOwnerRemoved(ownerId: string): boolean;
 	onChange(): void;
 	onWriteFailure(): void;
 }
@@ -22,7 +23,8 @@ export interface RepositoryDependencies {
  * record until it changes. "Latest" and "newest first" refer to `sortKey`.
  */
 export interface Repository<Item> {
-	/** Returns false, and changes nothing, when the write fails. */
+	schema: z.ZodType<Item>;
+	/** Returns false, and changes nothing, when the write fails. Discards a record whose owner has been removed. */
 	save(record: Item): boolean;
 	/** Makes a record that could not be saved available to queries until the app closes. */
 	retainInMemory(record: Item): void;
@@ -30,6 +32,8 @@ export interface Repository<Item> {
 	/** Removes readable and unreadable records alike. */
 	removeByOwner(ownerId: string, sortKeyPrefix?: string): void;
 	removeAll(): void;
+	/** True when a readable record is stored under the key of `record`. */
+	isStored(record: Item): boolean;
 	findLatest(ownerId: string): Item | null;
 	/** Finds the record whose `sortKey` ends with `id`. */
 	findById(ownerId: string, id: string): Item | null;
@@ -38,6 +42,8 @@ export interface Repository<Item> {
 	listAll(): Item[];
 	/** Oldest first and uncached, for data too large to hold in memory. */
 	stream(ownerId: string, sortKeyPrefix?: string): Iterable<Item>;
+	/** The records of every owner, each owner's newest first, uncached. */
+	streamAll(): Iterable<Item>;
 	count(ownerId: string): number;
 	/** The number of unreadable records that queries have met so far. */
 	countUnreadable(): number;
@@ -45,7 +51,7 @@ export interface Repository<Item> {
 
 export function createRepository<Item>(
 	{ name, schema, getKey }: RepositoryDefinition<Item>,
-	{ keyValueStore, storageKeys, onChange, onWriteFailure }: RepositoryDependencies,
+	{ keyValueStore, storageKeys, isOwnerRemoved, onChange, onWriteFailure }: RepositoryDependencies,
 ): Repository<Item> {
 	const keyIndex = createKeyIndex(storageKeys.filter((key) => key.startsWith(`${name}/`)).map(parseStorageKey));
 	const recordCache = new Map<string, Item | null>();
@@ -81,9 +87,13 @@ export function createRepository<Item>(
 		return keyIndex.listKeys(ownerId).filter(({ sortKey }) => sortKey.startsWith(sortKeyPrefix));
 	}
 
-	function* streamRecords(ownerId: string, sortKeyPrefix?: string): Iterable<Item> {
-		for (const key of listKeysByPrefix(ownerId, sortKeyPrefix)) {
-			const record = readRecord(key);
+	function listAllKeys(): RecordKey[] {
+		return keyIndex.listOwnerIds().flatMap(keyIndex.listKeys);
+	}
+
+	function* streamRecords(keys: RecordKey[]): Iterable<Item> {
+		for (const key of keys) {
+			const record = recordCache.get(formatStorageKey(name, key)) ?? readRecord(key);
 			if (record !== null) yield record;
 		}
 	}
@@ -107,29 +117,36 @@ export function createRepository<Item>(
 	}
 
 	return {
+		schema,
 		save: (record) => {
 			const key = getKey(record);
+			if (isOwnerRemoved(key.ownerId)) return true;
+			const storageKey = formatStorageKey(name, key);
 			const text = serializeRecord(record, schema);
 			try {
 				preserveUnreadableValue(key);
-				keyValueStore.set(formatStorageKey(name, key), text);
+				keyValueStore.set(storageKey, text);
 			} catch {
 				onWriteFailure();
 				return false;
 			}
 			keyIndex.addKey(key);
-			recordCache.delete(formatStorageKey(name, key));
+			recordCache.delete(storageKey);
+			unreadableKeys.delete(storageKey);
 			onChange();
 			return true;
 		},
 		retainInMemory: (record) => {
-			keyIndex.addKey(getKey(record));
-			recordCache.set(formatStorageKey(name, getKey(record)), record);
+			const key = getKey(record);
+			if (isOwnerRemoved(key.ownerId)) return;
+			keyIndex.addKey(key);
+			recordCache.set(formatStorageKey(name, key), record);
 			onChange();
 		},
 		remove: (record) => removeKeys([getKey(record)]),
 		removeByOwner: (ownerId, sortKeyPrefix) => removeKeys(listKeysByPrefix(ownerId, sortKeyPrefix)),
-		removeAll: () => removeKeys(keyIndex.listOwnerIds().flatMap(keyIndex.listKeys)),
+		removeAll: () => removeKeys(listAllKeys()),
+		isStored: (record) => readRecord(getKey(record)) !== null,
 		findLatest: (ownerId) => listRecords(ownerId, () => true)[0] ?? null,
 		findById: (ownerId, id) => {
 			const key = keyIndex.listKeys(ownerId).find(({ sortKey }) => sortKey.endsWith(id));
@@ -137,7 +154,8 @@ export function createRepository<Item>(
 		},
 		list: listRecords,
 		listAll: () => keyIndex.listOwnerIds().flatMap((ownerId) => listRecords(ownerId)),
-		stream: streamRecords,
+		stream: (ownerId, sortKeyPrefix) => streamRecords(listKeysByPrefix(ownerId, sortKeyPrefix)),
+		streamAll: () => streamRecords(listAllKeys().reverse()),
 		count: (ownerId) => keyIndex.listKeys(ownerId).length,
 		countUnreadable: () => unreadableKeys.size,
 	};

@@ -1,5 +1,7 @@
+import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { createEmitter } from "@/lib/emitter";
 import type { KeyValueStore } from "@/services/keyValueStore";
+import { createChangeNotifier } from "./changeNotifier";
 import { parseStorageKey } from "./keyIndex";
 import { createRepositories, type Repositories } from "./repositories";
 import type { Repository } from "./repository";
@@ -9,37 +11,61 @@ export interface Storage extends Repositories {
 	removeOwner(ownerId: string): void;
 	clearAll(): void;
 	countUnreadable(): number;
+	/** Runs the synchronous `action`, then notifies the `onChange` listeners at most once. */
+	batchChanges<Result>(action: () => Result): Result;
 	/** Both subscriptions return a function that removes `listener`. */
 	onChange(listener: () => void): () => void;
 	onWriteFailure(listener: () => void): () => void;
 }
 
+/** A vehicle owns records by its ID, and remembered modules by its VIN pattern. */
+function listOwnerIds({ id, vinPattern }: Vehicle): string[] {
+	return vinPattern === null ? [id] : [id, vinPattern];
+}
+
 export function createStorage(keyValueStore: KeyValueStore): Storage {
-	const changes = createEmitter();
+	const changes = createChangeNotifier();
 	const writeFailures = createEmitter();
+	/** An operation that outlives its vehicle, such as a scan that is being cancelled, must not write it back. */
+	const removedOwnerIds = new Set<string>();
 	const repositories = createRepositories({
 		keyValueStore,
 		storageKeys: keyValueStore.getAllKeys(),
-		onChange: changes.emit,
+		isOwnerRemoved: (ownerId) => removedOwnerIds.has(ownerId),
+		onChange: changes.notifyChange,
 		onWriteFailure: writeFailures.emit,
 	});
 	const repositoryList: Repository<unknown>[] = Object.values(repositories);
 
+	/** A restore, or adding the same model again, brings a removed owner back. */
+	function saveVehicle(vehicle: Vehicle): boolean {
+		for (const ownerId of listOwnerIds(vehicle)) removedOwnerIds.delete(ownerId);
+		return repositories.vehicles.save(vehicle);
+	}
+
+	function removeOwner(ownerId: string): void {
+		removedOwnerIds.add(ownerId);
+		// The vehicle goes last, so that an interrupted deletion leaves no record without its owner.
+		for (const repository of [...repositoryList].reverse()) repository.removeByOwner(ownerId);
+		// Preserved copies of unreadable records are in no repository.
+		for (const storageKey of keyValueStore.getAllKeys()) {
+			if (parseStorageKey(storageKey).ownerId === ownerId) keyValueStore.remove(storageKey);
+		}
+	}
+
+	function clearAll(): void {
+		for (const ownerId of repositories.vehicles.listAll().flatMap(listOwnerIds)) removedOwnerIds.add(ownerId);
+		keyValueStore.clearAll();
+		for (const repository of repositoryList) repository.removeAll();
+	}
+
 	return {
 		...repositories,
-		removeOwner: (ownerId) => {
-			// The vehicle goes last, so that an interrupted deletion leaves no record without its owner.
-			for (const repository of [...repositoryList].reverse()) repository.removeByOwner(ownerId);
-			// Preserved copies of unreadable records are in no repository.
-			for (const storageKey of keyValueStore.getAllKeys()) {
-				if (parseStorageKey(storageKey).ownerId === ownerId) keyValueStore.remove(storageKey);
-			}
-		},
-		clearAll: () => {
-			keyValueStore.clearAll();
-			for (const repository of repositoryList) repository.removeAll();
-		},
+		vehicles: { ...repositories.vehicles, save: saveVehicle },
+		removeOwner: (ownerId) => changes.batchChanges(() => removeOwner(ownerId)),
+		clearAll: () => changes.batchChanges(clearAll),
 		countUnreadable: () => repositoryList.reduce((total, repository) => total + repository.countUnreadable(), 0),
+		batchChanges: changes.batchChanges,
 		onChange: changes.subscribe,
 		onWriteFailure: writeFailures.subscribe,
 	};
