@@ -1,10 +1,11 @@
-import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactNode } from "react";
 import { ReadingSteps } from "@/components/codes/ReadingSteps";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
+import { CodeActions } from "@/components/fixCheck/CodeActions";
+import { CurrentFixCheckCard } from "@/components/fixCheck/CurrentFixCheckCard";
+import { FailingModulesBanner } from "@/components/modules/FailingModulesBanner";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
@@ -39,17 +40,13 @@ export function CodeResultsScreen({ navigation, route }: StackScreenProps<"CodeR
 				describeWarningLight(scan.reading),
 			])}
 			title={describeCodeCount(diagnosis)}
-			footer={
-				<Button
-					icon={ScanLine}
-					label={t("codes.scanAgain")}
-					onPress={() => navigation.navigate("Scan", { vehicleId, type: "codes" })}
-				/>
-			}
+			footer={<CodeActions vehicleId={vehicleId} currentScan={scanId ? null : scan} />}
 		>
 			{hasNoCodes && <VehicleIllustration paintColor={vehicle.paintColor} maxWidth={260} />}
 			<Banner {...URGENCY_APPEARANCE[headline.kind]} title={title} message={advice} />
+			{!scanId && <FailingModulesBanner vehicle={vehicle} />}
 			<InterruptedScanBanner scan={scan} />
+			{!scanId && <CurrentFixCheckCard vehicle={vehicle} />}
 			{hasNoCodes ? (
 				<Section label={t("codes.section.summary")}>
 					<ReadingSteps reading={scan.reading} />

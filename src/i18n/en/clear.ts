@@ -1,1 +1,114 @@
-export const clear = {} as const;
+export const clear = {
+	action: "Clear codes",
+	documentTitle: "Code clear",
+	progress: {
+		overline: "Keep the ignition on",
+		preparing: "Before clearing",
+		clearing: "Clearing codes",
+		step: {
+			connecting: "Connect to the car",
+			reading: "Save the codes and freeze frame",
+			confirming: "Confirm the engine is off",
+			clearing: "Clear the codes",
+			verifying: "Read the codes again",
+		},
+		beforeConfirming: "Nothing is cleared until you confirm.",
+		afterConfirming: "Leave the adapter plugged in and the engine off.",
+	},
+	dialog: {
+		title: "Clear codes?",
+		message:
+			"This turns the warning light off but repairs nothing. It also resets the readiness monitors, so the car needs {{distance}} of mixed driving before an emissions test.",
+		distance: { miles: "50–100 miles", kilometres: "80–160 km" },
+		fixNowWarning: "Unless it has been repaired, a Fix Now fault is still there. Stop driving or get it seen today.",
+		keep: "Keep them",
+	},
+	check: {
+		ignition: "Ignition is on",
+		engine: "Engine is off",
+		saved: "This scan is saved in History",
+		readyOff: "The READY light is off",
+		readyOffHint: "Check the dashboard, then tick this.",
+		hint: {
+			ignitionOff: "Turn it on without starting the engine.",
+			engineRunning: "Stop it, then turn the ignition back on.",
+			rpmUnknown: "The car isn't reporting its engine speed, so this can't be confirmed.",
+			moving: "The car is moving. Park first.",
+		},
+	},
+	blocked: {
+		title: "Nothing cleared",
+		viewScan: "View the scan",
+		otherVehicle: {
+			title: "This is another vehicle",
+			message: "The scan was saved to {{name}}. Look at its codes before you clear them.",
+		},
+		incompleteScan: {
+			title: "The codes couldn't all be read",
+			message: "Clearing erases the codes and freeze frame for good, so Telltale needs a full copy first.",
+		},
+		nothingToClear: { title: "No codes to clear", message: "The car no longer reports a stored or pending code." },
+		saveFailed: {
+			title: "Couldn't save to this phone",
+			message: "Telltale keeps a record before it clears anything. Free some storage and try again.",
+		},
+		identityChanged: {
+			title: "Couldn't confirm it's the same car",
+			message: "The car didn't identify itself as the one that was just scanned.",
+		},
+		codesChanged: {
+			title: "The codes have changed",
+			message: "They are no longer the ones you confirmed. Try again to see the new list first.",
+		},
+	},
+	outcome: {
+		cleared: {
+			title: "Codes cleared",
+			summary: "The codes are gone",
+			message: "A second read found none. That isn't proof of a repair: a fault that is still there will come back.",
+		},
+		permanentCodesRemain: {
+			title: "Codes cleared",
+			summary: "Permanent codes remain",
+			message:
+				"That is normal: no tool can erase them. The car does it by itself once you drive and its own test passes.",
+		},
+		faultReturned: {
+			title: "Cleared, but back",
+			summary: "The car still reports a fault",
+			message: "It accepted the clear, then reported a fault at the next read. It needs a repair, not another clear.",
+		},
+		partlyCleared: {
+			title: "Partly cleared",
+			summary: "Not every control unit cleared",
+			message:
+				"One of the car's computers refused or didn't answer. If codes are left, turn the ignition off for 30 seconds, then on, and try again.",
+		},
+		refused: {
+			title: "Not cleared",
+			summary: "The car refused",
+			message: "Turn the ignition off for 30 seconds, then on without starting the engine, and try again.",
+		},
+		noResponse: {
+			title: "Not cleared",
+			summary: "The codes are still there",
+			message: "No answer to the request arrived. Check that the adapter is pushed in firmly, then try again.",
+		},
+		unknown: {
+			title: "Result unknown",
+			summary: "The clear wasn't confirmed",
+			message: "The car couldn't be read afterwards, so the codes may or may not be gone. Scan to find out.",
+		},
+	},
+	result: {
+		codes: "Codes",
+		controlUnits: "What the car answered",
+		controlUnit: "Control unit {{address}}",
+		response: { accepted: "Accepted", refused: "Refused ({{reasonCode}})", noResponse: "No answer" },
+		scanBefore: "Scan before clearing",
+		scanBeforeHint: "The codes and freeze frame as they were",
+		readAgain: "Read again {{time}}",
+		freezeFrame: "Freeze frame before clearing · {{code}}",
+		scanToFindOut: "Scan to find out",
+	},
+} as const;

@@ -1,1 +1,72 @@
-export const fixCheck = {} as const;
+export const fixCheck = {
+	title: "Fix Check",
+	verify: "Verify fix",
+	comparisonTitle: "What changed",
+	driveGuide: "How to drive for this test",
+	clearedAt: "Cleared {{time}}",
+	state: { watching: "Watching", held: "Held", returned: "Returned" },
+	headline: {
+		untested: "Too early to tell",
+		watching: "So far, so good",
+		held: "The fix held",
+		returned: "The fault came back",
+	},
+	cleanScans: "{{count}} of {{requiredCount}} clean scans.",
+	shortCount: "{{count}} of {{requiredCount}}",
+	held: "The car has been retested and stayed clean for {{requiredCount}} scans.",
+	returned_one: "The car reported {{codes}} again, so its cause is still there.",
+	returned_other: "The car reported {{codes}} again, so their cause is still there.",
+	heldAt: "Confirmed {{time}}",
+	returnedAt: "Reported again {{time}}",
+	partialScan: "The last scan was partial, so it didn't count.",
+	restarted: "The car's memory was erased by another tool or a battery disconnection, so the count restarted.",
+	requirement: {
+		none: "Scan again after your next drive.",
+		monitor: "Waiting for the car's own test: {{monitorName}}.",
+		distance: "Drive at least {{distance}}, then scan again.",
+		laterDay: "Drive the car, then scan again on another day.",
+		permanentCodeErased: "Waiting for the car to pass its own test and erase the permanent code.",
+	},
+	section: {
+		codes: "Cleared codes",
+		scans: "Scans since the clear",
+		otherChecks: "Other Fix Checks",
+		changes: "Since the previous scan · {{time}}",
+		current: "Latest scan",
+	},
+	explanation:
+		"A scan is clean when it is complete, the code is absent and the car has had the chance to test for it again.",
+	observation: {
+		afterClear: "Read after clearing",
+		found: "Found {{codes}}",
+		partial: "Partial scan",
+		absent: "No cleared code came back",
+	},
+	change: {
+		new: "New",
+		found: "Found",
+		remaining: "Still there",
+		unchecked: "Not known",
+		permanentOnly: "Permanent",
+		gone: "Gone",
+	},
+	comparison: {
+		notScanned: { title: "Nothing to compare yet", message: "Scan before and after a repair to see what changed." },
+		partialScan: { title: "Can't compare", message: "The scan was partial, so it can't show that a code is gone." },
+		newCodes: { title: "More codes found", message: "The car reports a code that the previous scan didn't list." },
+		remaining: {
+			title: "Still reported",
+			message:
+				"A code can stay in the car's memory for weeks after a repair. Once it is repaired, clear the codes and Telltale will watch whether they come back.",
+		},
+		permanentOnly: {
+			title: "Awaiting the car's retest",
+			message: "Only permanent codes are left. The car erases them once its own tests pass.",
+		},
+		gone: {
+			title: "No longer reported",
+			message: "If another tool cleared the codes, they can still come back. Scan again after a few drives.",
+		},
+		noCodes: { title: "No change", message: "Neither scan listed a code." },
+	},
+} as const;

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { Badge } from "@/components/ui/Badge";
+import { ItemRow } from "@/components/ui/ItemRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import type { CodeChange } from "@/domain/codes/codeChanges";
+import { lookUpCodeTitle } from "@/domain/fixCheck/codeTitle";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { useAppContext } from "@/stores/hooks";
+import { CODE_CHANGE_APPEARANCE } from "./fixCheckAppearance";
+
+export function CodeChangeList({ changes, vehicle }: { changes: CodeChange[]; vehicle: Vehicle }): ReactNode {
+	const { catalog } = useAppContext();
+	return (
+		<RowGroup>
+			{changes.map(({ code, kind }) => (
+				<ItemRow
+					key={code}
+					overline={code}
+					title={lookUpCodeTitle(code, catalog, vehicle)}
+					trailing={<Badge {...CODE_CHANGE_APPEARANCE[kind]} label={t(`fixCheck.change.${kind}`)} />}
+				/>
+			))}
+		</RowGroup>
+	);
+}

@@ -1,0 +1,131 @@
+import type { Catalog } from "@/domain/catalog/codeInfo";
+import { buildTextDocument, type TextDocument } from "@/domain/reports/textDocument";
+import type { UnitPreferences } from "@/domain/settings/settings";
+import { formatQuantity } from "@/domain/units/quantity";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { formatDateTime } from "@/lib/dateFormat";
+import { joinSummary } from "@/lib/text";
+import type { Requirement } from "./cleanScan";
+import type { CodeProgress } from "./codeProgress";
+import { lookUpCodeTitle } from "./codeTitle";
+import { type FixCheck, type Observation, REQUIRED_CLEAN_SCAN_COUNT } from "./fixCheck";
+import { evaluateFixCheck, type FixCheckStatus } from "./fixCheckStatus";
+
+const MAX_LISTED_CODE_COUNT = 2;
+
+/** Returns "P0301, P0171", or "5 codes" for a longer list. */
+export function summarizeCodes(codes: string[]): string {
+	return codes.length > MAX_LISTED_CODE_COUNT ? t("codes.count", { count: codes.length }) : codes.join(", ");
+}
+
+export function describeFixCheck(
+	{ fixCheck, decidingCode, codes }: FixCheckStatus,
+	preferences: UnitPreferences,
+): { title: string; message: string } {
+	if (decidingCode.state !== "watching") {
+		return { title: t(`fixCheck.headline.${decidingCode.state}`), message: describeVerdict(codes) };
+	}
+	const { cleanScanCount, hasRestarted, requirement } = decidingCode;
+	const isLastScanPartial = !fixCheck.observations.at(-1)?.hasAllCodes;
+	const sentences = [
+		describeCleanScans(cleanScanCount),
+		isLastScanPartial && t("fixCheck.partialScan"),
+		hasRestarted && cleanScanCount === 0 && t("fixCheck.restarted"),
+		describeRequirement(requirement, preferences),
+	];
+	const hasGoodEvidence = cleanScanCount > 0 && !isLastScanPartial;
+	return {
+		title: hasGoodEvidence ? t("fixCheck.headline.watching") : t("fixCheck.headline.untested"),
+		message: sentences.filter(Boolean).join(" "),
+	};
+}
+
+/** Returns the code's state or count, and what it is waiting for or when it was decided. */
+export function describeCodeProgress(
+	progress: CodeProgress,
+	preferences: UnitPreferences,
+): { label: string; detail: string } {
+	if (progress.state === "watching") {
+		return {
+			label: t("fixCheck.shortCount", { count: progress.cleanScanCount, requiredCount: REQUIRED_CLEAN_SCAN_COUNT }),
+			detail: describeRequirement(progress.requirement, preferences),
+		};
+	}
+	return {
+		label: t(`fixCheck.state.${progress.state}`),
+		detail: t(`fixCheck.${progress.state}At`, { time: formatDateTime(progress.decidedAt) }),
+	};
+}
+
+/** `distance` is the car's distance since the clear, if it reported one. */
+export function describeObservation(
+	observation: Observation,
+	watchedCodes: string[],
+	preferences: UnitPreferences,
+): { result: string; distance: string | null } {
+	const { distanceSinceClearKm } = observation.emissionsStatus;
+	return {
+		result: describeObservationResult(observation, watchedCodes),
+		distance: distanceSinceClearKm === null ? null : formatDistance(distanceSinceClearKm, preferences),
+	};
+}
+
+export function buildFixCheckDocument(
+	fixCheck: FixCheck,
+	vehicle: Vehicle,
+	catalog: Catalog,
+	preferences: UnitPreferences,
+): TextDocument {
+	const status = evaluateFixCheck(fixCheck);
+	const { title, message } = describeFixCheck(status, preferences);
+	const codeLines = status.codes.map((progress) => {
+		const { label, detail } = describeCodeProgress(progress, preferences);
+		return joinSummary([progress.code, lookUpCodeTitle(progress.code, catalog, vehicle), label, detail]);
+	});
+	const scanLines = fixCheck.observations.map((observation) => {
+		const { result, distance } = describeObservation(observation, fixCheck.codes, preferences);
+		return joinSummary([formatDateTime(observation.scannedAt), distance, result]);
+	});
+	return buildTextDocument({ title: t("fixCheck.title"), vehicle, startedAt: fixCheck.startedAt }, [
+		{ heading: title, lines: [message] },
+		{ heading: t("fixCheck.section.codes"), lines: codeLines },
+		{ heading: t("fixCheck.section.scans"), lines: scanLines },
+	]);
+}
+
+function describeCleanScans(count: number): string {
+	return t("fixCheck.cleanScans", { count, requiredCount: REQUIRED_CLEAN_SCAN_COUNT });
+}
+
+function describeVerdict(codes: CodeProgress[]): string {
+	const returnedCodes = codes.filter(({ state }) => state === "returned").map(({ code }) => code);
+	if (returnedCodes.length === 0) return t("fixCheck.held", { requiredCount: REQUIRED_CLEAN_SCAN_COUNT });
+	return t("fixCheck.returned", { count: returnedCodes.length, codes: summarizeCodes(returnedCodes) });
+}
+
+function describeRequirement(requirement: Requirement | null, preferences: UnitPreferences): string {
+	if (!requirement) return t("fixCheck.requirement.none");
+	switch (requirement.kind) {
+		case "monitor":
+			return t("fixCheck.requirement.monitor", { monitorName: t(`readiness.monitor.${requirement.monitor}.name`) });
+		case "distance":
+			return t("fixCheck.requirement.distance", { distance: formatDistance(requirement.remainingKm, preferences) });
+		default:
+			return t(`fixCheck.requirement.${requirement.kind}`);
+	}
+}
+
+function describeObservationResult(
+	{ activeCodes, isAfterClear, hasAllCodes }: Observation,
+	watchedCodes: string[],
+): string {
+	const foundCodes = watchedCodes.filter((code) => activeCodes.includes(code));
+	if (foundCodes.length > 0) return t("fixCheck.observation.found", { codes: foundCodes.join(", ") });
+	if (isAfterClear) return t("fixCheck.observation.afterClear");
+	return hasAllCodes ? t("fixCheck.observation.absent") : t("fixCheck.observation.partial");
+}
+
+function formatDistance(distanceKm: number, preferences: UnitPreferences): string {
+	return formatQuantity({ value: distanceKm, unit: "kilometres" }, preferences);
+}

@@ -1,0 +1,79 @@
+import ScanLine from "lucide-react-native/icons/scan-line";
+import Share from "lucide-react-native/icons/share";
+import type { ReactNode } from "react";
+import { FixCheckCard } from "@/components/fixCheck/FixCheckCard";
+import { Button } from "@/components/ui/Button";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
+import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckText";
+import { getVehicleName } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { formatRelativeDateTime } from "@/lib/dateFormat";
+import { joinSummary } from "@/lib/text";
+import type { StackScreenProps } from "@/navigation/routes";
+import { useCurrentFixChecks } from "@/stores/fixCheckHooks";
+import { useAppContext, useSettings, useStorageQuery, useVehicle } from "@/stores/hooks";
+import { ObservationList } from "./components/ObservationList";
+import { OpenFaultBanner } from "./components/OpenFaultBanner";
+import { ScanComparisonScreen } from "./components/ScanComparisonScreen";
+import { WatchedCodeList } from "./components/WatchedCodeList";
+
+export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck">): ReactNode {
+	const { vehicleId, fixCheckId } = route.params;
+	const { catalog } = useAppContext();
+	const vehicle = useVehicle(vehicleId);
+	const settings = useSettings();
+	const currentDate = useCurrentDate();
+	const currentStatuses = useCurrentFixChecks(vehicleId, currentDate);
+	const requestedFixCheck = useStorageQuery((storage) =>
+		fixCheckId ? storage.fixChecks.findById(vehicleId, fixCheckId) : null,
+	);
+	if (!vehicle) return null;
+
+	const status = requestedFixCheck ? evaluateFixCheck(requestedFixCheck) : currentStatuses[0];
+	if (!status) return <ScanComparisonScreen vehicle={vehicle} />;
+
+	const { fixCheck } = status;
+	const otherStatuses = currentStatuses.filter((other) => other.fixCheck.id !== fixCheck.id);
+	const clearedAt = t("fixCheck.clearedAt", { time: formatRelativeDateTime(fixCheck.startedAt, currentDate) });
+	return (
+		<Screen
+			key={fixCheck.id}
+			overline={joinSummary([getVehicleName(vehicle), clearedAt])}
+			title={t("fixCheck.title")}
+			headerRight={
+				<RoundButton
+					icon={Share}
+					label={t("common.exportText")}
+					onPress={() => navigation.navigate("TextExport", buildFixCheckDocument(fixCheck, vehicle, catalog, settings))}
+				/>
+			}
+			footer={
+				<Button
+					icon={ScanLine}
+					label={t("fixCheck.verify")}
+					onPress={() => navigation.navigate("Scan", { vehicleId, type: "fixCheck" })}
+				/>
+			}
+		>
+			<FixCheckCard status={status} />
+			<OpenFaultBanner vehicle={vehicle} />
+			<WatchedCodeList codes={status.codes} vehicle={vehicle} />
+			<ObservationList fixCheck={fixCheck} />
+			{otherStatuses.length > 0 && (
+				<Section label={t("fixCheck.section.otherChecks")}>
+					{otherStatuses.map((other) => (
+						<FixCheckCard
+							key={other.fixCheck.id}
+							status={other}
+							onPress={() => navigation.setParams({ fixCheckId: other.fixCheck.id })}
+						/>
+					))}
+				</Section>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,18 @@
+import type { CodeScan } from "@/domain/codes/codeScan";
+import { isFullyRead } from "@/domain/codes/openCodes";
+import { type FixCheckStatus, listCurrentFixChecks } from "@/domain/fixCheck/fixCheckStatus";
+import { useStorageQuery } from "./hooks";
+
+/** In order of precedence. */
+export function useCurrentFixChecks(vehicleId: string, now: Date): FixCheckStatus[] {
+	const fixChecks = useStorageQuery((storage) => storage.fixChecks.list(vehicleId));
+	return listCurrentFixChecks(fixChecks, now);
+}
+
+/** Returns the latest scan, then the scans that decide which codes were open before it. */
+export function useScansToCompare(vehicleId: string): CodeScan[] {
+	return useStorageQuery(({ codeScans }) => {
+		const latestScan = codeScans.findLatest(vehicleId);
+		return codeScans.list(vehicleId, (scan) => scan !== latestScan && isFullyRead(scan));
+	});
+}
