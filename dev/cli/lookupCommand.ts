@@ -1,5 +1,4 @@
 import { createInterface } from "node:readline";
-import { parseArgs } from "node:util";
 import { z } from "zod";
 import { loadCatalog } from "@/domain/catalog/catalog";
 import type { Catalog, VehicleCriteria } from "@/domain/catalog/codeInfo";
@@ -7,6 +6,7 @@ import { parseCodeInput } from "@/domain/catalog/codeInput";
 import { describeCodeStructure } from "@/domain/catalog/codeStructure";
 import { resolveUrgency, type Urgency } from "@/domain/codes/urgency";
 import { fuelSchema } from "@/domain/vehicle/vehicle";
+import { parseOptions } from "./options";
 
 type LookupResult =
 	| {
@@ -32,26 +32,11 @@ const optionsSchema = z.object({
 
 /** Prints one JSON line for each code on stdin, rated as a stored code. */
 export async function runLookupCommand(args: string[]): Promise<void> {
-	const vehicle = parseVehicleOptions(args);
+	const vehicle = parseOptions(args, optionsSchema);
 	const catalog = loadCatalog();
 	for await (const line of createInterface({ input: process.stdin })) {
 		if (line.trim() !== "") console.log(JSON.stringify(lookUpCode(catalog, line.trim(), vehicle)));
 	}
-}
-
-function parseVehicleOptions(args: string[]): VehicleCriteria {
-	const { values } = parseArgs({
-		args,
-		options: {
-			make: { type: "string" },
-			model: { type: "string" },
-			year: { type: "string" },
-			fuel: { type: "string" },
-		},
-	});
-	const result = optionsSchema.safeParse(values);
-	if (!result.success) throw new Error(z.prettifyError(result.error));
-	return result.data;
 }
 
 function lookUpCode(catalog: Catalog, text: string, vehicle: VehicleCriteria): LookupResult {

@@ -65,7 +65,8 @@ const componentSchema = adviceSchema.extend({
 	isSealed: z.literal(true).optional(),
 	/** `isPart` marks the failure of the part itself, which also explains its electrical faults. */
 	causes: z.array(causesSchema.element.extend({ isPart: z.literal(true).optional() })).nonempty(),
-	firstChecks: firstChecksSchema.optional(),
+	/** `isMechanical` marks a check, such as a fluid level, that says nothing about a wiring fault. */
+	firstChecks: z.array(firstChecksSchema.element.extend({ isMechanical: z.literal(true).optional() })).optional(),
 	/** Replaces the composed advice for the listed failure modes. */
 	refinements: z.array(adviceSchema.partial().extend({ failureModes: z.array(z.string()).nonempty() })).optional(),
 });
@@ -94,7 +95,7 @@ const failureModeSchema = z.strictObject({
 	system: vehicleSystemSchema.optional(),
 	symptoms: z.string().optional(),
 	minimumUrgency: ratedUrgencySchema.optional(),
-	/** The first check is the component's plug, if it has a `location`. */
+	/** The component's `location` and non-mechanical checks then take precedence over `firstChecks`. */
 	isWiringFault: z.literal(true).optional(),
 	causes: causeTemplatesSchema,
 	/** Replaces `causes` for a component with `isSealed`. */
@@ -102,7 +103,13 @@ const failureModeSchema = z.strictObject({
 	firstChecks: firstChecksSchema.optional(),
 });
 
-const positionSchema = z.strictObject({ id: z.string(), label: z.string(), note: z.string().optional() });
+const positionSchema = z.strictObject({
+	id: z.string(),
+	label: z.string(),
+	/** The label precedes a component's name ("cylinder 7 injector") instead of following the title in brackets. */
+	isNamePrefix: z.literal(true).optional(),
+	note: z.string().optional(),
+});
 
 /** A code, its optional label and its position ids, such as "P0192 A" or "P2088 camshaftA bank1". */
 const codeReferencesSchema = z.array(z.string().regex(/^[PU][0-3][0-9A-F]{3}( [\w/]+)*$/));

@@ -1,4 +1,4 @@
-import { parseCodeInput, parseCodePrefix } from "./codeInput";
+import { listCodePrefixes, parseCodeInput } from "./codeInput";
 
 describe("parseCodeInput", () => {
 	it.each([
@@ -19,12 +19,16 @@ describe("parseCodeInput", () => {
 	});
 });
 
-describe("parseCodePrefix", () => {
+describe("listCodePrefixes", () => {
 	it("accepts the start of a code", () => {
-		expect(parseCodePrefix("po3")).toBe("P03");
+		expect(listCodePrefixes("po3")).toEqual(["P03"]);
+	});
+
+	it("restores an omitted zero", () => {
+		expect(listCodePrefixes("420")).toEqual(["P0420"]);
 	});
 
 	it.each(["po", "coo", "O2"])("treats %j as a word", (text) => {
-		expect(parseCodePrefix(text)).toBeNull();
+		expect(listCodePrefixes(text)).toEqual([]);
 	});
 });

@@ -6,18 +6,24 @@ const PLUG_CHECK_MINUTES = 10;
 
 /** Returns the advice for `component` failing in `failureMode`. A refinement for the pair takes precedence. */
 export function composeAdvice(component: Component, failureMode: FailureMode): Advice {
-	const refinement = component.refinements?.find(({ failureModes }) => failureModes.includes(failureMode.id));
+	const refinement = findRefinement(component, failureMode);
 	return {
 		symptoms: refinement?.symptoms ?? failureMode.symptoms ?? component.symptoms,
-		urgency: refinement?.urgency ?? composeUrgency(component, failureMode),
+		urgency: composeUrgency(component, failureMode),
 		causes: refinement?.causes ?? composeCauses(component, failureMode),
 		firstChecks: refinement?.firstChecks ?? composeFirstChecks(component, failureMode),
 	};
 }
 
-function composeUrgency({ urgency }: Component, { minimumUrgency = "monitor" }: FailureMode): RatedUrgency {
+export function composeUrgency(component: Component, failureMode: FailureMode): RatedUrgency {
+	const { minimumUrgency = "monitor" } = failureMode;
 	const mostUrgentFirst = ratedUrgencySchema.options;
-	return mostUrgentFirst.indexOf(minimumUrgency) < mostUrgentFirst.indexOf(urgency) ? minimumUrgency : urgency;
+	const isBelowMinimum = mostUrgentFirst.indexOf(component.urgency) > mostUrgentFirst.indexOf(minimumUrgency);
+	return findRefinement(component, failureMode)?.urgency ?? (isBelowMinimum ? minimumUrgency : component.urgency);
+}
+
+function findRefinement({ refinements }: Component, { id }: FailureMode): Partial<Advice> | undefined {
+	return refinements?.find(({ failureModes }) => failureModes.includes(id));
 }
 
 function composeCauses(component: Component, { causes, sealedCauses = causes }: FailureMode): Advice["causes"] {
@@ -28,16 +34,17 @@ function composeCauses(component: Component, { causes, sealedCauses = causes }: 
 	});
 }
 
-function composeFirstChecks(
-	{ id, name, location, firstChecks }: Component,
-	failureMode: FailureMode,
-): Advice["firstChecks"] {
-	if (failureMode.firstChecks) {
-		return failureMode.firstChecks.map((check) => ({ ...check, text: check.text.replace("{name}", name) }));
-	}
-	if (failureMode.isWiringFault && location) {
-		return [{ text: t("catalog.plugCheck", { name, location }), cost: "free", minutes: PLUG_CHECK_MINUTES }];
-	}
-	if (!firstChecks) throw new Error(`Component id="${id}" needs firstChecks for failure mode id="${failureMode.id}"`);
-	return firstChecks;
+function composeFirstChecks(component: Component, failureMode: FailureMode): Advice["firstChecks"] {
+	const wiringChecks = failureMode.isWiringFault ? listWiringChecks(component) : [];
+	if (wiringChecks.length > 0) return wiringChecks;
+
+	const checks = failureMode.firstChecks ?? component.firstChecks;
+	if (!checks)
+		throw new Error(`Component id="${component.id}" needs firstChecks for failure mode id="${failureMode.id}"`);
+	return checks.map((check) => ({ ...check, text: check.text.replace("{name}", component.name) }));
+}
+
+function listWiringChecks({ name, location, firstChecks = [] }: Component): Advice["firstChecks"] {
+	if (!location) return firstChecks.filter(({ isMechanical }) => !isMechanical);
+	return [{ text: t("catalog.plugCheck", { name, location }), cost: "free", minutes: PLUG_CHECK_MINUTES }];
 }

@@ -1,66 +1,53 @@
 import { t } from "@/i18n";
 import type { Component, WrittenEntry } from "./catalogSchema";
-import { composeAdvice } from "./composeAdvice";
-import type { MappedCode } from "./mappedCodes";
+import type { MappedCode } from "./codeMapping";
+import { composeAdvice, composeUrgency } from "./composeAdvice";
+import { fillSlots, getSlots } from "./textSlots";
 
 /** A code's general entry, written or composed. `fuels` is set when only some vehicles have the part. */
 export type CatalogEntry = WrittenEntry & Pick<Component, "fuels">;
 
-interface TextTemplate {
-	title: string;
-	explanation: string;
-	name?: string;
-	labelNote?: string;
-}
+export type EntryHeader = Pick<CatalogEntry, "code" | "system" | "title" | "urgency">;
 
 export function composeEntry(mappedCode: MappedCode): CatalogEntry {
-	const { code, system, fault } = mappedCode;
-	if (fault.kind === "condition") {
-		return { ...fault.condition, ...composeText(fault.condition, mappedCode), code, system };
-	}
-
-	const { component, failureMode } = fault;
-	const { name, role, labelNote, fuels } = component;
-	const template = { title: failureMode.title, explanation: `${failureMode.explanation} ${role}`, name, labelNote };
-	return {
-		...composeText(template, mappedCode),
-		...composeAdvice(component, failureMode),
-		code,
-		system: failureMode.system ?? system,
-		fuels,
-	};
+	const { fault } = mappedCode;
+	const advice =
+		fault.kind === "condition"
+			? fault.condition
+			: { ...composeAdvice(fault.component, fault.failureMode), fuels: fault.component.fuels };
+	return { ...advice, ...composeHeader(mappedCode), explanation: composeExplanation(mappedCode) };
 }
 
-function composeText(
-	template: TextTemplate,
-	{ labels, positions }: MappedCode,
-): Pick<CatalogEntry, "title" | "explanation"> {
-	const { name = "" } = template;
-	const label = formatLabels(labels);
-	const position = positions.map((item) => item.label).join(", ");
-	const slots = { name, label, position, part: label ? `${name} ${label}` : `the ${name}` };
-
-	const hasPositionSuffix = position !== "" && !template.title.includes("{position}");
-	const title = hasPositionSuffix ? `${template.title} ({position})` : template.title;
-	const labelNotes = label ? [template.labelNote ?? getGeneralLabelNote(labels)] : [];
-	const positionNotes = positions.flatMap(({ note }) => note ?? []);
-	const explanation = [template.explanation, ...labelNotes, ...positionNotes].join(" ");
-	return { title: fillSlots(title, slots), explanation: fillSlots(explanation, slots) };
+/** Composes only the fields that a search result shows. */
+export function composeHeader(mappedCode: MappedCode): EntryHeader {
+	const { code, fault } = mappedCode;
+	const urgency =
+		fault.kind === "condition" ? fault.condition.urgency : composeUrgency(fault.component, fault.failureMode);
+	return { code, system: fault.system, title: composeTitle(mappedCode), urgency };
 }
 
-function formatLabels([first = "", second]: string[]): string {
-	return second ? t("catalog.labelPair", { first, second }) : first;
+function composeTitle(mappedCode: MappedCode): string {
+	const { fault } = mappedCode;
+	const { title } = fault.kind === "condition" ? fault.condition : fault.failureMode;
+	const slots = getSlots(mappedCode);
+	const needsPositionSuffix = slots.position !== "" && !title.includes("{position}");
+	return fillSlots(needsPositionSuffix ? `${title} ({position})` : title, slots);
 }
 
-function getGeneralLabelNote([label, second]: string[]): string {
-	return second ? t("catalog.labelPairNote") : t("catalog.labelNote", { label });
+function composeExplanation(mappedCode: MappedCode): string {
+	const { fault, placement } = mappedCode;
+	const sentences =
+		fault.kind === "condition" ? [fault.condition.explanation] : [fault.failureMode.explanation, fault.component.role];
+	const labelNotes = placement.labels.length > 0 ? [getLabelNote(mappedCode)] : [];
+	const positionNotes = placement.positions.flatMap(({ note }) => note ?? []);
+	return fillSlots([...sentences, ...labelNotes, ...positionNotes].join(" "), getSlots(mappedCode));
 }
 
-/** Replaces each `{slot}`, removes the space that an empty one leaves, and capitalises the result. */
-function fillSlots(template: string, slots: Record<string, string>): string {
-	const text = template
-		.replace(/\{(\w+)\}/g, (slot, slotName: string) => slots[slotName] ?? slot)
-		.replace(/ +(?=[ .,:)])/g, "")
-		.trim();
-	return text.charAt(0).toUpperCase() + text.slice(1);
+function getLabelNote({ fault, placement }: MappedCode): string {
+	const { labelNote } = fault.kind === "condition" ? fault.condition : fault.component;
+	if (labelNote) return labelNote;
+
+	const [label = "", secondLabel] = placement.labels;
+	if (secondLabel) return t("catalog.labelNotes.pair");
+	return /\d/.test(label) ? t("catalog.labelNotes.number", { label }) : t("catalog.labelNotes.letter", { label });
 }

@@ -4,22 +4,21 @@ import type { Override } from "./catalogSchema";
 import type { VehicleCriteria } from "./codeInfo";
 import { appliesToFuel } from "./fuelAdvice";
 
-/** Returns the most specific override for `code` on `vehicle`: a model before a whole make, then the fewest years. */
-export function findOverride(overrides: Override[], code: string, vehicle: VehicleCriteria): Override | null {
+/** Returns the overrides for `vehicle`, most specific first: a model before a whole make, then the fewest years. */
+export function listOverrides(overrides: Override[], vehicle: VehicleCriteria): Override[] {
 	const { year, fuel } = vehicle;
-	if (!vehicle.make || year === undefined) return null;
+	if (!vehicle.make || year === undefined) return [];
 
 	const make = normalizeMake(vehicle.make);
 	const candidates = overrides.filter(
 		(override) =>
 			override.make === make &&
-			override.codes.includes(code) &&
 			year >= override.yearFrom &&
 			year <= override.yearTo &&
 			appliesToFuel(override, fuel) &&
 			appliesToModel(override, vehicle.model ?? ""),
 	);
-	return candidates.sort(compareSpecificity)[0] ?? null;
+	return candidates.sort(compareSpecificity);
 }
 
 function appliesToModel({ make, models }: Override, typedModel: string): boolean {

@@ -1,59 +1,76 @@
-import type { ManufacturerEntry, SearchVocabulary, WrittenEntry } from "./catalogSchema";
-import { parseCodePrefix } from "./codeInput";
-import type { MappedCode } from "./mappedCodes";
-import { indexComposedTitles, indexDetails, indexTitle, type SearchDocument } from "./searchIndex";
-import { createQueryParser, type SearchQuery } from "./searchQuery";
+import type { CatalogData, WrittenEntry } from "./catalogSchema";
+import { listCodePrefixes } from "./codeInput";
+import type { CodeMapping } from "./codeMapping";
+import { createComposedSearch } from "./composedSearch";
+import { createQueryParser, normalizeSearchText, type SearchQuery } from "./searchQuery";
 
-interface SearchSources {
-	writtenEntries: WrittenEntry[];
-	manufacturerEntries: ManufacturerEntry[];
-	mappedCodes: MappedCode[];
-	vocabulary: SearchVocabulary;
+/** A written entry, with texts normalised by `normalizeSearchText`. */
+interface SearchDocument {
+	code: string;
+	/** Set for a manufacturer code. */
+	makes?: string[];
+	title: string;
+	/** The title, explanation, symptoms and causes. */
+	details: string;
 }
 
-/** One scan of the index. The matches of an earlier pass rank above those of a later one. */
-interface SearchPass {
-	documents: SearchDocument[];
-	isMatch(document: SearchDocument): boolean;
-}
+/** One scan for codes. Its matches rank above those of later passes, which run only if more results are needed. */
+type SearchPass = () => string[];
 
 const MAX_RESULT_COUNT = 50;
 
 /** Returns a function that lists the best matching codes, including the manufacturer codes of a normalised `make`. */
-export function createSearch(sources: SearchSources): (text: string, make: string) => string[] {
-	const { writtenEntries, manufacturerEntries, mappedCodes, vocabulary } = sources;
-	const entries = [...sortByFrequency(writtenEntries, vocabulary.frequentCodes), ...manufacturerEntries];
-	const titles = entries.map(indexTitle);
-	const details = entries.map(indexDetails);
-	const composedTitles = indexComposedTitles(mappedCodes).sort(compareCodes);
-	const parseQuery = createQueryParser(vocabulary);
+export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text: string, make: string) => string[] {
+	const { systems, manufacturerEntries, positions, searchVocabulary } = data;
+	const writtenEntries = systems.flatMap((systemData) => systemData.writtenEntries);
+	const rankedEntries = [...sortByFrequency(writtenEntries, searchVocabulary.frequentCodes), ...manufacturerEntries];
+	const allDocuments = rankedEntries.map(buildDocument);
+	const searchComposedCodes = createComposedSearch(codeMapping, positions, MAX_RESULT_COUNT);
+	const parseQuery = createQueryParser(searchVocabulary);
 
-	function getCodePasses(text: string): SearchPass[] {
-		const prefix = parseCodePrefix(text);
-		if (!prefix) return [];
-		return [titles, composedTitles].map((documents) => ({ documents, isMatch: ({ code }) => code.startsWith(prefix) }));
-	}
-
-	function getWordPasses({ terms, phrase }: SearchQuery): SearchPass[] {
-		const hasPhrase = ({ text }: SearchDocument): boolean => text.includes(phrase);
-		const hasAllTerms = ({ text }: SearchDocument): boolean => terms.every((term) => text.includes(term));
+	function listCodePasses(documents: SearchDocument[], prefix: string): SearchPass[] {
 		return [
-			{ documents: titles, isMatch: hasPhrase },
-			{ documents: titles, isMatch: hasAllTerms },
-			{ documents: details, isMatch: hasPhrase },
-			{ documents: composedTitles, isMatch: hasAllTerms },
-			{ documents: details, isMatch: hasAllTerms },
+			createPass(documents, ({ code }) => code.startsWith(prefix)),
+			() => codeMapping.codes.filter((code) => code.startsWith(prefix)).sort(),
 		];
 	}
 
-	return (text, make) => collectCodes([...getCodePasses(text), ...parseQuery(text).flatMap(getWordPasses)], make);
+	function listWordPasses(documents: SearchDocument[], { terms, phrase }: SearchQuery): SearchPass[] {
+		// Every pass needs the longest word, so the long texts are scanned once for all of them.
+		const [longestWord = ""] = terms.map((term) => term.trim()).sort((a, b) => b.length - a.length);
+		const candidates = documents.filter(({ details }) => details.includes(longestWord));
+		return [
+			createPass(candidates, ({ title }) => title.includes(phrase)),
+			createPass(candidates, ({ title }) => terms.every((term) => title.includes(term))),
+			createPass(candidates, ({ details }) => details.includes(phrase)),
+			() => searchComposedCodes(terms),
+			createPass(candidates, ({ details }) => terms.every((term) => details.includes(term))),
+		];
+	}
+
+	return (text, make) => {
+		const documents = allDocuments.filter(({ makes }) => !makes || makes.includes(make));
+		const codePasses = listCodePrefixes(text).flatMap((prefix) => listCodePasses(documents, prefix));
+		const wordPasses = parseQuery(text).flatMap((query) => listWordPasses(documents, query));
+		return collectCodes([...codePasses, ...wordPasses]);
+	};
 }
 
-function collectCodes(passes: SearchPass[], make: string): string[] {
+function buildDocument(entry: WrittenEntry & Pick<SearchDocument, "makes">): SearchDocument {
+	const { code, makes, title, explanation, symptoms, causes } = entry;
+	const details = [title, explanation, symptoms, ...causes.map(({ text }) => text)].join(" ");
+	return { code, makes, title: normalizeSearchText(title), details: normalizeSearchText(details) };
+}
+
+function createPass(documents: SearchDocument[], isMatch: (document: SearchDocument) => boolean): SearchPass {
+	return () => documents.filter(isMatch).map(({ code }) => code);
+}
+
+function collectCodes(passes: SearchPass[]): string[] {
 	const codes = new Set<string>();
-	for (const { documents, isMatch } of passes) {
-		for (const { code, makes } of documents.filter(isMatch)) {
-			if (!makes || makes.includes(make)) codes.add(code);
+	for (const runPass of passes) {
+		for (const code of runPass()) {
+			codes.add(code);
 			if (codes.size === MAX_RESULT_COUNT) return [...codes];
 		}
 	}
@@ -63,9 +80,5 @@ function collectCodes(passes: SearchPass[], make: string): string[] {
 function sortByFrequency(entries: WrittenEntry[], frequentCodes: string[]): WrittenEntry[] {
 	const ranksByCode = new Map(frequentCodes.map((code, index) => [code, index]));
 	const getRank = ({ code }: WrittenEntry): number => ranksByCode.get(code) ?? frequentCodes.length;
-	return [...entries].sort((a, b) => getRank(a) - getRank(b) || compareCodes(a, b));
-}
-
-function compareCodes(a: { code: string }, b: { code: string }): number {
-	return a.code < b.code ? -1 : 1;
+	return [...entries].sort((a, b) => getRank(a) - getRank(b) || (a.code < b.code ? -1 : 1));
 }

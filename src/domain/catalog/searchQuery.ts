@@ -6,12 +6,17 @@ export interface SearchQuery {
 	phrase: string;
 }
 
-/** A label or number matches only as a whole word: "cylinder 1" must not find cylinder 12. */
-const LABEL_PATTERN = /^([a-z]|\d+)$/;
+/** A number matches only as a whole word: "cylinder 1" must not find cylinder 12. */
+const TRAILING_NUMBER_PATTERN = /\d$/;
 
-/** Returns the words of `text` in lower case, with one space before and after each. */
+/** A single letter or a number, which can be the label of a part. */
+export function isLabel(word: string): boolean {
+	return /^([a-z]|\d+)$/.test(word);
+}
+
+/** Returns `text` in lower case without punctuation, with a space before and after each word. */
 export function normalizeSearchText(text: string): string {
-	return ` ${text.toLowerCase()} `.replace(/[^a-z0-9]+/g, " ");
+	return ` ${text.toLowerCase()} `.replace(/[^a-z0-9 ]/g, " ");
 }
 
 /** Returns a function that reads a query in the catalogue's own terms and, if that differs, also as typed. */
@@ -35,15 +40,18 @@ export function createQueryParser({ synonyms, ignoredWords }: SearchVocabulary):
 	};
 }
 
+/** "bank 2" stays one word, or it would also find "sensor 2 (bank 1)". */
 function splitWords(normalizedText: string): string[] {
-	return normalizedText.split(" ").filter((word) => word !== "");
+	return normalizedText.match(/(bank|cylinder) \d+|\S+/g) ?? [];
 }
 
 function buildQuery(words: string[]): SearchQuery {
 	const phrase = ` ${words.join(" ")}`;
 	return {
-		terms: words.map((word) => (LABEL_PATTERN.test(word) ? ` ${word} ` : ` ${removePluralSuffix(word)}`)),
-		phrase: /\d$/.test(phrase) ? `${phrase} ` : removePluralSuffix(phrase),
+		terms: words.map((word) =>
+			isLabel(word) || TRAILING_NUMBER_PATTERN.test(word) ? ` ${word} ` : ` ${removePluralSuffix(word)}`,
+		),
+		phrase: TRAILING_NUMBER_PATTERN.test(phrase) ? `${phrase} ` : removePluralSuffix(phrase),
 	};
 }
 

@@ -1,7 +1,10 @@
 export const catalog = {
 	labelPair: "{{first}} and {{second}}",
-	labelNote: "The label {{label}} tells a mechanic which one, if the car has several.",
-	labelPairNote: "The labels tell a mechanic which two.",
+	labelNotes: {
+		letter: "The letter {{label}} tells a mechanic which one.",
+		number: "The number {{label}} tells a mechanic which one.",
+		pair: "The car's workshop manual says which is which.",
+	},
 	plugCheck:
 		"With the engine off and cool, look for a loose plug or damaged wires at the {{name}}. It is usually {{location}}.",
 	petrolCause: "{{cause}} (petrol)",

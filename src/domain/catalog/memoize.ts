@@ -1,0 +1,12 @@
+/** Returns `compute` with a cache of its results, keyed by the identity of its argument. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+	const valuesByKey = new Map<Key, Value>();
+	return (key) => {
+		let value = valuesByKey.get(key);
+		if (value === undefined) {
+			value = compute(key);
+			valuesByKey.set(key, value);
+		}
+		return value;
+	};
+}
