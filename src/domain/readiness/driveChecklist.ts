@@ -1,10 +1,10 @@
+import { listActiveCodes } from "@/domain/codes/codeChanges";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { hasAllCodes } from "@/domain/codes/diagnosis";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import { formatQuantity } from "@/domain/units/quantity";
 import type { Unit } from "@/domain/units/unit";
 import { t } from "@/i18n";
-import { listActiveCodes } from "./activeCodes";
 import { findMonitorForCode } from "./codeMonitor";
 import {
 	AMBIENT_RANGE_CELSIUS,

@@ -34,7 +34,7 @@ export interface Readiness extends ReadinessEvidence {
 }
 
 /** California ignores permanent codes after 15 warm-ups and 200 miles since the clear. */
-export const PERMANENT_CODE_EXEMPTION = { warmUpCount: 15, distanceKm: 322 };
+const PERMANENT_CODE_EXEMPTION = { warmUpCount: 15, distanceKm: 322 };
 
 export function isReadinessApplicable({ fuel }: Vehicle): boolean {
 	return fuel !== "electric";

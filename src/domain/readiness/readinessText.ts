@@ -1,6 +1,6 @@
+import { listActiveCodes } from "@/domain/codes/codeChanges";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import { t } from "@/i18n";
-import { listActiveCodes } from "./activeCodes";
 import { describeMonitorNeed } from "./driveGuideText";
 import { countSupportedMonitors, type MonitorResults } from "./monitorResults";
 import type { MonitorName, MonitorState } from "./monitorStatus";

@@ -170,7 +170,7 @@ export const readiness = {
 		},
 	},
 	guide: {
-		title: "Drive guide",
+		overline: "Drive guide · {{technicalName}}",
 		safety: {
 			title: "Read this while parked",
 			message:
@@ -180,6 +180,7 @@ export const readiness = {
 			title: "Don't set off",
 			message: "This car has a fault rated Fix Now. Get it seen before you drive to finish a check.",
 		},
+		notKnown: { title: "Not known if it's safe to drive" },
 		complete: { title: "This check has finished", message: "The car reported it complete at the latest scan." },
 		conditions: "Before you set off",
 		steps: "How to drive",

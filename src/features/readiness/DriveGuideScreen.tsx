@@ -1,0 +1,85 @@
+import ScanLine from "lucide-react-native/icons/scan-line";
+import SquareParking from "lucide-react-native/icons/square-parking";
+import { type ReactNode, useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { AdapterStatus } from "@/components/adapter/AdapterStatus";
+import { ConnectionFailureBanner } from "@/components/adapter/ConnectionFailureBanner";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { Footnote, Section } from "@/components/ui/Section";
+import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import { buildDriveChecklist } from "@/domain/readiness/driveChecklist";
+import { describeDriveSteps } from "@/domain/readiness/driveGuideText";
+import { t } from "@/i18n";
+import { formatRelativeDateTime } from "@/lib/dateFormat";
+import type { StackScreenProps } from "@/navigation/routes";
+import { createDriveCheckStore } from "@/stores/driveCheckStore";
+import { useAppContext, useSettings, useVehicle } from "@/stores/hooks";
+import { DriveAdviceBanner } from "./components/DriveAdviceBanner";
+import { DriveChecklist } from "./components/DriveChecklist";
+import { DriveSteps } from "./components/DriveSteps";
+
+export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveGuide">): ReactNode {
+	const { vehicleId, monitor } = route.params;
+	const context = useAppContext();
+	const vehicle = useVehicle(vehicleId);
+	const settings = useSettings();
+	const currentDate = useCurrentDate();
+	const [store] = useState(() => createDriveCheckStore(context));
+	const checkState = useStore(store);
+	useEffect(() => () => store.cancelCheck(), [store]);
+	if (!vehicle) return null;
+
+	const check = checkState.phase === "checked" ? checkState.check : null;
+	const isChecking = checkState.phase === "checking";
+
+	async function checkVehicle(): Promise<void> {
+		const finalState = await store.startCheck(vehicleId);
+		const checkedVehicleId = finalState.phase === "checked" ? finalState.check.scan.vehicleId : vehicleId;
+		// The user named another vehicle, which may not have this monitor.
+		if (checkedVehicleId !== vehicleId) navigation.popTo("Readiness", { vehicleId: checkedVehicleId });
+	}
+
+	return (
+		<Screen
+			overline={t("readiness.guide.overline", { technicalName: t(`readiness.monitor.${monitor}.technicalName`) })}
+			title={t(`readiness.monitor.${monitor}.name`)}
+			subtitle={t(`readiness.monitor.${monitor}.purpose`)}
+			headerCenter={<AdapterStatus />}
+			footer={
+				isChecking ? (
+					<Button variant="secondary" label={t("common.cancel")} onPress={store.cancelCheck} />
+				) : (
+					<Button
+						icon={ScanLine}
+						label={check ? t("readiness.guide.checkAgain") : t("readiness.guide.checkCar")}
+						onPress={checkVehicle}
+					/>
+				)
+			}
+		>
+			{checkState.phase === "failed" && <ConnectionFailureBanner failure={checkState.failure} onRetry={checkVehicle} />}
+			<DriveAdviceBanner vehicle={vehicle} monitor={monitor} isChecking={isChecking} />
+			<Banner
+				tone="primary"
+				icon={SquareParking}
+				title={t("readiness.guide.safety.title")}
+				message={t("readiness.guide.safety.message")}
+			/>
+			<Section label={t("readiness.guide.conditions")}>
+				<DriveChecklist items={buildDriveChecklist(monitor, check, settings)} isChecking={isChecking} />
+				<Footnote>
+					{check
+						? t("readiness.guide.checkedAt", { time: formatRelativeDateTime(check.scan.startedAt, currentDate) })
+						: t("readiness.guide.checkHint")}
+				</Footnote>
+			</Section>
+			<Section label={t("readiness.guide.steps")}>
+				<DriveSteps steps={describeDriveSteps(monitor, settings)} />
+				<Footnote>{t("readiness.guide.generalAdvice")}</Footnote>
+				{vehicle.fuel === "hybrid" && <Footnote>{t("readiness.guide.hybridAdvice")}</Footnote>}
+			</Section>
+		</Screen>
+	);
+}

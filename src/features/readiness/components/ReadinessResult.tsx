@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import Engine from "lucide-react-native/icons/engine";
+import Scale from "lucide-react-native/icons/scale";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import Share from "lucide-react-native/icons/share";
+import type { ReactNode } from "react";
+import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
+import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { ItemRow } from "@/components/ui/ItemRow";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Screen } from "@/components/ui/Screen";
+import { Footnote, Section } from "@/components/ui/Section";
+import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import type { CodeScan } from "@/domain/codes/codeScan";
+import { listDistinctCodes } from "@/domain/codes/ratedCode";
+import { evaluateReadiness } from "@/domain/readiness/readiness";
+import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
+import { describeReadiness } from "@/domain/readiness/readinessText";
+import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { formatRelativeDateTime } from "@/lib/dateFormat";
+import { joinSummary } from "@/lib/text";
+import { useSettings } from "@/stores/hooks";
+import { MonitorList } from "./MonitorList";
+import { VerdictCard } from "./VerdictCard";
+
+interface ReadinessResultProps {
+	vehicle: Vehicle;
+	scan: CodeScan;
+	onOpenCodes(): void;
+	onRescan(): void;
+}
+
+export function ReadinessResult({ vehicle, scan, onOpenCodes, onRescan }: ReadinessResultProps): ReactNode {
+	const navigation = useNavigation();
+	const settings = useSettings();
+	const currentDate = useCurrentDate();
+	const readiness = evaluateReadiness(scan, vehicle);
+	const text = describeReadiness(readiness, settings);
+	const codes = listDistinctCodes(scan.reading);
+
+	return (
+		<Screen
+			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(scan.startedAt, currentDate)])}
+			title={t("readiness.title")}
+			headerCenter={<AdapterStatusButton />}
+			headerRight={
+				<RoundButton
+					icon={Share}
+					label={t("common.exportText")}
+					onPress={() => navigation.navigate("TextExport", buildReadinessDocument(readiness, vehicle, settings))}
+				/>
+			}
+			footer={<Button icon={ScanLine} label={t("codes.scanAgain")} onPress={onRescan} />}
+		>
+			<VerdictCard readiness={readiness} text={text} />
+			<InterruptedScanBanner scan={scan} />
+			{codes.length > 0 && (
+				<RowGroup>
+					<ItemRow
+						leading={<Icon icon={Engine} size={22} />}
+						title={t("readiness.seeCodes")}
+						subtitle={codes.join(", ")}
+						onPress={onOpenCodes}
+					/>
+				</RowGroup>
+			)}
+			<MonitorList
+				monitors={text.monitors}
+				onOpenGuide={(monitor) => navigation.navigate("DriveGuide", { vehicleId: vehicle.id, monitor })}
+			/>
+			<Section label={t("readiness.section.rules")}>
+				<RowGroup>
+					<ItemRow
+						leading={<Icon icon={Scale} size={22} />}
+						title={text.rules.name}
+						subtitle={text.rules.summary}
+						onPress={() => navigation.navigate("VehicleEdit", { vehicleId: vehicle.id })}
+					/>
+				</RowGroup>
+				<Footnote>{text.rules.scope}</Footnote>
+			</Section>
+		</Screen>
+	);
+}

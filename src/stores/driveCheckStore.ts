@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { ConnectionFailure } from "@/domain/adapter/connectionFailure";
+import type { CodeScan } from "@/domain/codes/codeScan";
+import type { DriveCheck } from "@/domain/readiness/driveChecklist";
+import type { DriveSensors } from "@/domain/readiness/driveConditions";
+import { readCodes } from "@/obd/j1979/codeReader";
+import { readDriveSensors } from "@/obd/j1979/driveSensorReader";
+import type { AppContext } from "./appContext";
+import { createScanStore, type ScanState } from "./scanStore";
+
+export type DriveCheckState =
+	| { phase: "idle" }
+	| { phase: "checking" }
+	| { phase: "failed"; failure: ConnectionFailure }
+	| { phase: "checked"; check: DriveCheck };
+
+export interface DriveCheckStore extends StoreApi<DriveCheckState> {
+	/** Resolves with the final state and never rejects. */
+	startCheck(vehicleId: string): Promise<DriveCheckState>;
+	cancelCheck(): void;
+}
+
+/**
+ * Reads the sensors and then runs a readiness scan. The scan is saved like any other, so that a code it finds reaches
+ * every screen. The sensor values go stale within minutes and are not saved.
+ */
+export function createDriveCheckStore(context: AppContext): DriveCheckStore {
+	const store = createStore<DriveCheckState>(() => ({ phase: "idle" }));
+	let sensors: DriveSensors | null = null;
+	const scanStore = createScanStore<CodeScan>(context, {
+		repository: context.storage.codeScans,
+		readVehicle: async ({ session, signal, onProgress }) => {
+			sensors = await readDriveSensors(session, signal);
+			return readCodes(session, { signal, onProgress });
+		},
+		buildScan: (metadata, reading) => ({ ...metadata, type: "readiness", reading }),
+	});
+
+	function getFinalState(scanState: ScanState<CodeScan>): DriveCheckState {
+		if (scanState.phase === "connectionFailed") return { phase: "failed", failure: scanState.failure };
+		if (scanState.phase !== "finished" || sensors === null) return { phase: "idle" };
+		const { scan } = scanState;
+		return scan.failure ? { phase: "failed", failure: scan.failure } : { phase: "checked", check: { scan, sensors } };
+	}
+
+	async function startCheck(vehicleId: string): Promise<DriveCheckState> {
+		store.setState({ phase: "checking" }, true);
+		const finalState = getFinalState(await scanStore.startScan(vehicleId));
+		store.setState(finalState, true);
+		return finalState;
+	}
+
+	return { ...store, startCheck, cancelCheck: scanStore.cancelScan };
+}
