@@ -1,8 +1,9 @@
 import type { AppContext } from "./appContext";
 
-/** Returns the app to its first launch. Returns false when all but the temporary files could be deleted. */
-export function clearAllData({ connectionStore, adapterLog, storage, services }: AppContext): boolean {
+/** Resets the app to its first launch. Returns false when the temporary files could not be deleted. */
+export function clearAllData({ liveData, connectionStore, adapterLog, storage, services }: AppContext): boolean {
 	// The writers stop first, so that the wipe also removes whatever they save as they stop.
+	liveData.closeLiveData();
 	connectionStore.forgetAdapter();
 	adapterLog.clearLog();
 	storage.clearAll();

@@ -66,8 +66,8 @@ export const backup = {
 			message: "Part of the file is missing or broken. Copy or download it again from where you saved it.",
 		},
 		newerVersion: {
-			title: "This backup needs an update",
-			message: "It was made by a newer version of Telltale. Update the app, then restore it again.",
+			title: "Update Telltale first",
+			message: "This backup was made by a newer version. Update the app, then try again.",
 		},
 		oversized: {
 			title: "This file is too large",

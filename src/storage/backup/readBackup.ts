@@ -15,10 +15,12 @@ export type BackupRejection = "oversized" | "empty" | "wrongFile" | "truncated" 
 
 type BackupReadResult = { status: "valid"; records: BackupRecords } | { status: BackupRejection };
 
-/** The fields that every format version must keep. */
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME), version: z.int() });
+// Every format version must keep `format` and `version`, so that an older app can tell what the file is.
+const signatureSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
+const newerVersionSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
 
-const contentSchema = headerSchema.extend({
+const contentSchema = z.object({
+	version: z.int(),
 	records: z.partialRecord(z.enum(BACKUP_REPOSITORY_NAMES), z.array(z.unknown())),
 });
 
@@ -32,10 +34,8 @@ export async function readBackup(file: PickedFile, repositories: Repositories): 
 
 	const content = parseJson(text);
 	if (content === undefined) return { status: hasBackupSignature(text) ? "truncated" : "wrongFile" };
-
-	const header = headerSchema.safeParse(content);
-	if (!header.success) return { status: "wrongFile" };
-	if (header.data.version > FORMAT_VERSION) return { status: "newerVersion" };
+	if (!signatureSchema.safeParse(content).success) return { status: "wrongFile" };
+	if (newerVersionSchema.safeParse(content).success) return { status: "newerVersion" };
 
 	const records = parseRecords(content, repositories);
 	if (records === null || !Object.values(records).flat().every(createReferenceCheck(records))) {
