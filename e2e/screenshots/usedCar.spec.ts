@@ -1,4 +1,4 @@
-import { buildCodeScan, buildMonitorStatus, buildReading } from "../../src/test/builders";
+import { buildReadinessScan, seedCodeScans } from "../../src/test/readinessBuilders";
 import { test } from "../support/app";
 
 async function openUsedCarCheck(app, options) {
@@ -17,13 +17,15 @@ test("a healthy car", async ({ app }) => {
 });
 
 test("a car whose fault was cleared and then returns", async ({ app }) => {
-	const monitorStatus = buildMonitorStatus({ monitors: { catalyst: "incomplete", evaporativeSystem: "incomplete" } });
-	const emissionsStatus = { monitorStatus, distanceSinceClearKm: 14, warmUpsSinceClear: 2 };
-	const reading = buildReading({ permanent: ["P0301"], emissionsStatus });
+	const emissionsStatus = { distanceSinceClearKm: 14, warmUpsSinceClear: 2 };
+	const scan = buildReadinessScan({
+		incomplete: ["catalyst", "evaporativeSystem"],
+		permanent: ["P0301"],
+		emissionsStatus,
+	});
 	await openUsedCarCheck(app, {
 		scenario: "misfire",
-		seed: (storage, vehicle) =>
-			storage.codeScans.save(buildCodeScan({ vehicleId: vehicle.id, type: "usedCar", reading })),
+		seed: seedCodeScans({ ...scan, type: "usedCar" }),
 	});
 	await app.saveFullScreenshot("used-car-cleared-fault");
 
@@ -38,11 +40,10 @@ test("a car whose fault was cleared and then returns", async ({ app }) => {
 
 test("an old car without counters", async ({ app }) => {
 	const emissionsStatus = { distanceSinceClearKm: null, warmUpsSinceClear: null, distanceWithMilOnKm: null };
-	const reading = buildReading({ emissionsStatus, states: { permanent: "unsupported" } });
+	const scan = buildReadinessScan({ emissionsStatus, states: { permanent: "unsupported" } });
 	await openUsedCarCheck(app, {
 		scenario: "k-line",
-		seed: (storage, vehicle) =>
-			storage.codeScans.save(buildCodeScan({ vehicleId: vehicle.id, type: "usedCar", reading })),
+		seed: seedCodeScans({ ...scan, type: "usedCar" }),
 	});
 	await app.saveScreenshot("used-car-inconclusive");
 });

@@ -3,9 +3,9 @@ import type { ConnectionFailure } from "@/domain/adapter/connectionFailure";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import type { DriveCheck } from "@/domain/readiness/driveChecklist";
 import type { DriveSensors } from "@/domain/readiness/driveConditions";
-import { readCodes } from "@/obd/j1979/codeReader";
 import { readDriveSensors } from "@/obd/j1979/driveSensorReader";
 import type { AppContext } from "./appContext";
+import { defineCodeScan } from "./codeScanStore";
 import { createScanStore, type ScanState } from "./scanStore";
 
 export type DriveCheckState =
@@ -27,13 +27,13 @@ export interface DriveCheckStore extends StoreApi<DriveCheckState> {
 export function createDriveCheckStore(context: AppContext): DriveCheckStore {
 	const store = createStore<DriveCheckState>(() => ({ phase: "idle" }));
 	let sensors: DriveSensors | null = null;
-	const scanStore = createScanStore<CodeScan>(context, {
-		repository: context.storage.codeScans,
-		readVehicle: async ({ session, signal, onProgress }) => {
-			sensors = await readDriveSensors(session, signal);
-			return readCodes(session, { signal, onProgress });
+	const readinessScan = defineCodeScan(context, "readiness");
+	const scanStore = createScanStore(context, {
+		...readinessScan,
+		readVehicle: async (request) => {
+			sensors = await readDriveSensors(request.session, request.signal);
+			return readinessScan.readVehicle(request);
 		},
-		buildScan: (metadata, reading) => ({ ...metadata, type: "readiness", reading }),
 	});
 
 	function getFinalState(scanState: ScanState<CodeScan>): DriveCheckState {

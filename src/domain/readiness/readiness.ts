@@ -1,4 +1,5 @@
-import { type CodeScan, type EmissionsStatus, isConclusive } from "@/domain/codes/codeScan";
+import { type CodeScan, EMPTY_CODE_READING, type EmissionsStatus, isConclusive } from "@/domain/codes/codeScan";
+import type { VehicleEvent } from "@/domain/scan/scan";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import {
 	type Allowance,
@@ -11,6 +12,9 @@ import {
 import { countSupportedMonitors, getMonitorResults, type MonitorResults } from "./monitorResults";
 import type { MonitorName } from "./monitorStatus";
 
+type UnknownReason =
+	"statusUnread" | "noSupportedMonitors" | "permanentCodesUnread" | "scanInterrupted" | "clearedSinceScan";
+
 /** The answer to "would it pass the OBD part of an emissions test?". */
 export type ReadinessVerdict =
 	| { kind: "pass"; reason: "allComplete" }
@@ -18,7 +22,7 @@ export type ReadinessVerdict =
 	| { kind: "likelyPass"; reason: "withinTransitionalAllowance" | "permanentCodeExempt" }
 	| { kind: "notReady"; reason: "tooManyIncomplete"; requiredCount: number; nextMonitor: MonitorName }
 	| { kind: "fail"; reason: "warningLightOn" | "permanentCode" }
-	| { kind: "unknown"; reason: "statusUnread" | "noSupportedMonitors" | "permanentCodesUnread" | "scanInterrupted" }
+	| { kind: "unknown"; reason: UnknownReason }
 	| { kind: "notApplicable"; reason: "electric" };
 
 interface ReadinessEvidence {
@@ -51,6 +55,19 @@ export function evaluateReadiness(scan: CodeScan, vehicle: Vehicle): Readiness {
 		monitors: isReadinessApplicable(vehicle) ? getMonitorResults(emissionsStatus) : null,
 	};
 	return { ...evidence, verdict: selectVerdict(evidence, vehicle) };
+}
+
+/** A clear resets the monitors and counters, so a scan from before `latestClear` says nothing about the present. */
+export function evaluateCurrentReadiness(
+	latestScan: CodeScan,
+	vehicle: Vehicle,
+	latestClear: VehicleEvent | null,
+): Readiness {
+	const isOutdated = latestClear !== null && latestClear.startedAt > latestScan.startedAt;
+	if (!isOutdated || !isReadinessApplicable(vehicle)) return evaluateReadiness(latestScan, vehicle);
+
+	const readiness = evaluateReadiness({ ...latestScan, reading: EMPTY_CODE_READING }, vehicle);
+	return { ...readiness, verdict: { kind: "unknown", reason: "clearedSinceScan" } };
 }
 
 /** A partial scan can prove a failure, but only a complete one can prove a pass. */

@@ -3,7 +3,7 @@ import SquareParking from "lucide-react-native/icons/square-parking";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { AdapterStatus } from "@/components/adapter/AdapterStatus";
-import { ConnectionFailureBanner } from "@/components/adapter/ConnectionFailureBanner";
+import { ConnectionFailedScreen } from "@/components/scan/ConnectionFailedScreen";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
@@ -41,8 +41,13 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 		if (checkedVehicleId !== vehicleId) navigation.popTo("Readiness", { vehicleId: checkedVehicleId });
 	}
 
+	if (checkState.phase === "failed")
+		return <ConnectionFailedScreen failure={checkState.failure} onRetry={checkVehicle} />;
+
 	return (
 		<Screen
+			// Each result remounts the scroll view at the top, where a warning not to drive would appear.
+			key={check?.scan.id}
 			overline={t("readiness.guide.overline", { technicalName: t(`readiness.monitor.${monitor}.technicalName`) })}
 			title={t(`readiness.monitor.${monitor}.name`)}
 			subtitle={t(`readiness.monitor.${monitor}.purpose`)}
@@ -59,7 +64,6 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 				)
 			}
 		>
-			{checkState.phase === "failed" && <ConnectionFailureBanner failure={checkState.failure} onRetry={checkVehicle} />}
 			<DriveAdviceBanner vehicle={vehicle} monitor={monitor} isChecking={isChecking} />
 			<Banner
 				tone="primary"

@@ -11,13 +11,13 @@ import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useCodeScan } from "@/stores/useCodeScan";
+import { useReadiness } from "@/stores/useReadiness";
 import { ReadinessResult } from "./components/ReadinessResult";
 
 export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readiness">): ReactNode {
 	const { vehicleId, scanId } = route.params;
 	const vehicle = useVehicle(vehicleId);
-	const scan = useCodeScan(vehicleId, scanId);
+	const readiness = useReadiness(vehicle, scanId);
 	if (!vehicle) return null;
 
 	function startScan(): void {
@@ -36,7 +36,7 @@ export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readine
 		);
 	}
 
-	if (!scan) {
+	if (!readiness) {
 		return (
 			<Screen
 				overline={getVehicleName(vehicle)}
@@ -55,7 +55,7 @@ export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readine
 	return (
 		<ReadinessResult
 			vehicle={vehicle}
-			scan={scan}
+			readiness={readiness}
 			onOpenCodes={() => navigation.navigate("CodeResults", { vehicleId, scanId })}
 			onRescan={startScan}
 		/>

@@ -8,7 +8,7 @@ import { UsedCarResult } from "./components/UsedCarResult";
 export function UsedCarCheckScreen({ route }: StackScreenProps<"UsedCarCheck">): ReactNode {
 	const { vehicleId, scanId } = route.params;
 	const vehicle = useVehicle(vehicleId);
-	const scan = useCodeScan(vehicleId, scanId);
+	const scan = useCodeScan(vehicle, scanId);
 	if (!vehicle) return null;
 
 	// A check is current only until the next scan, which may contradict it.

@@ -27,7 +27,8 @@ export const readiness = {
 		statusUnread: "The car's answer didn't arrive whole. Scan again.",
 		noSupportedMonitors: "The car reported none of the checks that a test looks at.",
 		permanentCodesUnread: "California fails a permanent code, and that list wasn't read in full. Scan again.",
-		scanInterrupted: "The scan didn't finish. Scan again.",
+		scanInterrupted: "The scan didn't finish, so it can't confirm a pass.",
+		clearedSinceScan: "A clear since this scan may have reset every check. Scan again.",
 		electric: "An electric car has no exhaust, so it has no emissions checks to finish.",
 	},
 	advice: {
@@ -45,6 +46,8 @@ export const readiness = {
 	seeCodes: "See the codes",
 	state: { complete: "Complete", incomplete: "Incomplete", unsupported: "Not supported" },
 	incompleteWithNeed: "Incomplete. Needs {{need}}.",
+	stateNote:
+		"Complete means that the car has run the check, not that it found no fault. Checks that it doesn't support don't count.",
 	section: { result: "Result", monitors: "Checks", rules: "Test rules" },
 	rules: {
 		name: {
@@ -93,7 +96,7 @@ export const readiness = {
 			name: "Catalytic converter",
 			technicalName: "Catalyst monitor",
 			purpose: "The car compares the exhaust before and after the converter, to see that it still cleans it.",
-			need: "ten minutes at {{cruiseSpeed}} with the engine warm",
+			need: "a warm engine and ten minutes at {{cruiseSpeed}}",
 		},
 		heatedCatalyst: {
 			name: "Heated catalyst",
@@ -173,8 +176,7 @@ export const readiness = {
 		overline: "Drive guide · {{technicalName}}",
 		safety: {
 			title: "Read this while parked",
-			message:
-				"Don't use your phone while driving. Keep to the law and the speed limit, and skip any step that isn't safe.",
+			message: "Never use your phone while driving. Keep to the law, and skip any step that isn't safe.",
 		},
 		fixNow: {
 			title: "Don't set off",
@@ -186,7 +188,7 @@ export const readiness = {
 		steps: "How to drive",
 		checkCar: "Check the car",
 		checkAgain: "Check again",
-		checkHint: "Turn the ignition on and leave the engine off while Telltale checks these.",
+		checkHint: "Check with the ignition on and the engine off.",
 		checkedAt: "Last checked: {{time}}",
 		generalAdvice:
 			"This is a typical pattern, and it can take several trips. Your handbook may give the exact one. Don't clear codes or disconnect the battery: either resets every check.",
@@ -194,9 +196,9 @@ export const readiness = {
 		step: {
 			setFuelLevel: {
 				title: "Have the tank ¼ to ¾ full",
-				detail: "The car skips this check when it is nearly full or empty.",
+				detail: "A nearly full or empty tank stops the check.",
 			},
-			coldSoak: { title: "Park overnight", detail: "The engine needs eight hours or so to cool right down." },
+			coldSoak: { title: "Park overnight", detail: "The engine needs about eight hours to cool." },
 			idle: { title: "Start and idle for three minutes", detail: "Do this outdoors, never in a closed garage." },
 			warmUp: { title: "Warm the engine", detail: "Drive normally for about ten minutes." },
 			cruise: {
@@ -216,7 +218,7 @@ export const readiness = {
 				detail: "With nobody close behind, lift off and stay in gear. Brake whenever you need to.",
 			},
 			townDriving: { title: "Drive in town for ten minutes", detail: "Include a few stops of half a minute or so." },
-			rest: { title: "Park and leave the car off", detail: "Some cars run this check in the hours after a trip." },
+			rest: { title: "Park and leave the car off", detail: "Some cars run this check hours after a trip." },
 			repeatUntilRegeneration: {
 				title: "Repeat on later trips",
 				detail: "The filter cleans itself only when it is full enough, which can be {{regenerationDistance}} away.",
@@ -225,9 +227,9 @@ export const readiness = {
 		condition: {
 			notReported: "Not reported",
 			blockingCodes: {
-				title: "Codes in the way",
+				title: "Blocking codes",
 				detail: "A fault can stop the check from running.",
-				ownFault: "{{codes}}: a fault in the part that this check tests. Repair it first.",
+				ownFault: "{{codes}}: a fault in the system that this check tests. Repair it first.",
 				otherFault: "{{codes}} may stop the check from running until repaired.",
 			},
 			fuelLevel: {
@@ -238,8 +240,8 @@ export const readiness = {
 			},
 			coldEngine: {
 				title: "Cold engine",
-				detail: "Needs to be under {{coldLimit}} and about as cool as the air.",
-				detail_tooHigh: "Still warm. Leave it until it is as cool as the air.",
+				detail: "Needs to be about as cool as the air.",
+				detail_tooHigh: "Still warm. Let it cool right down.",
 				detail_airNotReported: "Under {{coldLimit}}, but the air temperature to compare it with was not reported.",
 			},
 			ambientTemperature: {

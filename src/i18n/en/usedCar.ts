@@ -8,7 +8,7 @@ export const usedCar = {
 		savedTo: "Results are saved to",
 		otherCar: {
 			title: "Viewing a different car?",
-			message: "Add it first. Each car needs its own Garage entry, which you can delete afterwards.",
+			message: "Add it first. Each car needs its own Garage entry.",
 		},
 		latestScan: "Use the last scan instead",
 		looksFor: "What it looks for",
@@ -29,9 +29,9 @@ export const usedCar = {
 			message: "Find out what the repair costs before you agree a price.",
 		},
 		clearedFault: {
-			summary: "Fault cleared",
-			title: "A fault was cleared",
-			message: "Codes were cleared recently, and the car hasn't yet confirmed that the fault is gone.",
+			summary: "Code erased",
+			title: "Fault code erased",
+			message: "The car's memory was reset recently, and it hasn't yet confirmed that an earlier fault is gone.",
 		},
 		recentClear: {
 			summary: "Recently cleared",
@@ -66,7 +66,7 @@ export const usedCar = {
 		codes: "Codes",
 		explanations: "Innocent explanations",
 		questions: "Ask the seller",
-		normal: "Reported as normal",
+		normal: "Reported by the car",
 		notReported: "Not reported by the car",
 		scope: "Limits",
 	},
@@ -74,6 +74,7 @@ export const usedCar = {
 	notReportedNote: "A missing record proves nothing either way. Cars from before about 2010 keep fewer of them.",
 	scope:
 		"This reads the engine and emissions records only. It says nothing about mileage, accident damage, rust or wear, and is no substitute for an inspection.",
+	fixNow: { title: "Don't test-drive it", message: "It has a fault rated Fix Now, which a garage should see first." },
 	monitorCount: "{{completeCount}} of {{supportedCount}}",
 	topic: {
 		warningLight: {
@@ -83,9 +84,9 @@ export const usedCar = {
 		storedCodes: { name: "Stored codes", meaning: "Faults that the car has confirmed." },
 		pendingCodes: { name: "Pending codes", meaning: "Seen once. The light may come on if it happens again." },
 		permanentCodes: { name: "Permanent codes", meaning: "These survive a clear until the car's own check passes." },
-		distanceSinceClear: { name: "Distance since cleared", meaning: "Some faults take up to {{distance}} to return." },
+		distanceSinceClear: { name: "Distance since cleared", meaning: "A fault can take {{distance}} or so to return." },
 		warmUpsSinceClear: { name: "Warm-ups since cleared", meaning: "Each trip from cold counts as one." },
-		monitors: { name: "Checks finished", meaning: "A clear resets them. A fault can hide until its check runs." },
+		monitors: { name: "Checks finished", meaning: "A fault can hide until its check has run." },
 		distanceWithLightOn: { name: "Driven with the light on", meaning: "Counted since the light last came on." },
 	},
 	concern: {

@@ -6,8 +6,10 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { ItemRow, RowNote } from "@/components/ui/ItemRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { Footnote } from "@/components/ui/Section";
 import type { MonitorName, MonitorState } from "@/domain/readiness/monitorStatus";
 import type { MonitorText } from "@/domain/readiness/readinessText";
+import { t } from "@/i18n";
 
 const STATE_INDICATORS: Record<MonitorState, ReactNode> = {
 	incomplete: <Icon icon={CircleDashed} color="warning" size={22} />,
@@ -48,6 +50,7 @@ export function MonitorList({ monitors, onOpenGuide }: MonitorListProps): ReactN
 					))}
 				</RowGroup>
 			)}
+			{otherMonitors.length > 0 && <Footnote>{t("readiness.stateNote")}</Footnote>}
 		</>
 	);
 }

@@ -14,9 +14,8 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
-import type { CodeScan } from "@/domain/codes/codeScan";
 import { listDistinctCodes } from "@/domain/codes/ratedCode";
-import { evaluateReadiness } from "@/domain/readiness/readiness";
+import type { Readiness } from "@/domain/readiness/readiness";
 import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
 import { describeReadiness } from "@/domain/readiness/readinessText";
 import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
@@ -29,16 +28,16 @@ import { VerdictCard } from "./VerdictCard";
 
 interface ReadinessResultProps {
 	vehicle: Vehicle;
-	scan: CodeScan;
+	readiness: Readiness;
 	onOpenCodes(): void;
 	onRescan(): void;
 }
 
-export function ReadinessResult({ vehicle, scan, onOpenCodes, onRescan }: ReadinessResultProps): ReactNode {
+export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: ReadinessResultProps): ReactNode {
 	const navigation = useNavigation();
 	const settings = useSettings();
 	const currentDate = useCurrentDate();
-	const readiness = evaluateReadiness(scan, vehicle);
+	const { scan } = readiness;
 	const text = describeReadiness(readiness, settings);
 	const codes = listDistinctCodes(scan.reading);
 

@@ -39,7 +39,7 @@ export function UsedCarIntro({ initialVehicle }: { initialVehicle: Vehicle }): R
 	const navigation = useNavigation();
 	const currentDate = useCurrentDate();
 	const vehicle = useAddedVehicle() ?? initialVehicle;
-	const latestScan = useCodeScan(vehicle.id);
+	const latestScan = useCodeScan(vehicle);
 
 	return (
 		<Screen

@@ -6,6 +6,7 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
 import { CodeRow } from "@/components/codes/CodeRow";
+import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { USED_CAR_APPEARANCE } from "@/components/readiness/usedCarAppearance";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
 import { Banner } from "@/components/ui/Banner";
@@ -58,6 +59,13 @@ export function UsedCarResult({ vehicle, scan }: { vehicle: Vehicle; scan: CodeS
 			}
 		>
 			<Banner isLarge {...USED_CAR_APPEARANCE[check.verdict]} title={title} message={message} />
+			{diagnosis.headline.kind === "fixNow" && (
+				<Banner
+					{...URGENCY_APPEARANCE.fixNow}
+					title={t("usedCar.fixNow.title")}
+					message={t("usedCar.fixNow.message")}
+				/>
+			)}
 			<InterruptedScanBanner scan={scan} />
 			<FlaggedFindings findings={findings.flagged} />
 			{diagnosis.codes.length > 0 && (

@@ -2,22 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import type { ReactNode } from "react";
 import { READINESS_APPEARANCE } from "@/components/readiness/readinessAppearance";
-import { evaluateReadiness, isReadinessApplicable } from "@/domain/readiness/readiness";
+import { isReadinessApplicable } from "@/domain/readiness/readiness";
 import { getVerdictTitle } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useCodeScan } from "@/stores/useCodeScan";
+import { useReadiness } from "@/stores/useReadiness";
 import { DashboardTile } from "./DashboardTile";
 
 export function ReadinessTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const navigation = useNavigation();
-	const scan = useCodeScan(vehicle.id);
-	const verdict = scan && evaluateReadiness(scan, vehicle).verdict;
+	const verdict = useReadiness(vehicle)?.verdict;
 	const isApplicable = isReadinessApplicable(vehicle);
 	const summaryWithoutScan = isApplicable ? t("readiness.notScanned.summary") : t("readiness.verdict.notApplicable");
 
 	function openReadiness(): void {
-		if (isApplicable && !scan) navigation.navigate("Scan", { vehicleId: vehicle.id, type: "readiness" });
+		if (isApplicable && !verdict) navigation.navigate("Scan", { vehicleId: vehicle.id, type: "readiness" });
 		else navigation.navigate("Readiness", { vehicleId: vehicle.id });
 	}
 

@@ -11,7 +11,7 @@ import { DashboardTile } from "./DashboardTile";
 
 export function UsedCarTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const navigation = useNavigation();
-	const scan = useCodeScan(vehicle.id);
+	const scan = useCodeScan(vehicle);
 	const verdict = scan?.type === "usedCar" ? evaluateUsedCar(scan).verdict : null;
 
 	return (

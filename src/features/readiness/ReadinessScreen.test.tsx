@@ -1,0 +1,71 @@
+import { screen } from "@testing-library/react-native";
+import { buildReadinessScan } from "@/test/readinessBuilders";
+import { pressButton, pressControl, renderApp } from "@/test/renderApp";
+
+async function openReadiness(options) {
+	const testServices = await renderApp(options);
+	await pressButton("Daily");
+	await pressButton("Readiness");
+	return testServices;
+}
+
+function findVerdict(name) {
+	return screen.findByRole("heading", { name });
+}
+
+it.each([
+	[8, "healthy"],
+	[6, "diesel"],
+])("lists %d monitors for the %s scenario", async (expectedCount, scenario) => {
+	await openReadiness({ scenario });
+
+	expect(await screen.findAllByLabelText(/, (Complete|Not supported)$/)).toHaveLength(expectedCount);
+});
+
+it("passes on a rescan after enough driving", async () => {
+	const { simulator } = await openReadiness({ scenario: "not-ready" });
+	await findVerdict("Not ready");
+
+	simulator.vehicle.driveDistance(50);
+	await pressButton("Scan again");
+
+	expect(await findVerdict("Would pass")).toBeOnTheScreen();
+});
+
+it("applies a change of rules without a rescan", async () => {
+	await openReadiness({ scenario: "evap-incomplete" });
+
+	await pressButton("General rules");
+	await pressControl("radio", "California");
+	await pressButton("Save vehicle");
+
+	expect(await findVerdict("Likely to pass")).toBeOnTheScreen();
+});
+
+it("opens the text export", async () => {
+	await openReadiness({ scenario: "misfire" });
+
+	await pressButton("Export text");
+
+	expect(await screen.findByText(/RESULT\sWould not pass/)).toBeOnTheScreen();
+});
+
+it("explains an electric car without asking for an adapter", async () => {
+	await openReadiness({ scenario: "healthy", vehicle: { fuel: "electric" }, hasAdapter: false });
+
+	expect(await findVerdict("Not applicable")).toBeOnTheScreen();
+});
+
+it("shows the tile as not known after a clear that no scan has followed", async () => {
+	const seed = (storage, { id: vehicleId }) => {
+		const scanBefore = { ...buildReadinessScan(), vehicleId, startedAt: "2027-01-08T10:00:00.000Z" };
+		const clear = { id: scanBefore.id, vehicleId, startedAt: "2027-01-08T10:01:00.000Z" };
+		storage.codeScans.save(scanBefore);
+		storage.clearRecords.save({ ...clear, scanBefore, ecuResponses: [], scanAfter: null });
+	};
+	await renderApp({ scenario: "healthy", seed });
+
+	await pressButton("Daily");
+
+	expect(await screen.findByRole("button", { name: "Readiness" })).toHaveTextContent(/Not known/);
+});
