@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { getDefaultSettings } from "@/domain/settings/settings";
 import { seedHistory } from "@/test/backupBuilders";
+import { listRecordsByRepository } from "@/test/storageFixture";
 import { createTestContext } from "@/test/testContext";
 import { buildScenarioAdapter } from "../../dev/sampleData/scenarioRecords";
 import { clearAllData } from "./clearAllData";
@@ -55,7 +56,7 @@ it("empties the in-memory stores", async () => {
 
 	clearAllData(fixture.context);
 
-	expect(Object.values(storage).flatMap((member) => member.listAll?.() ?? [])).toEqual([]);
+	expect(Object.values(listRecordsByRepository(storage)).flat()).toEqual([]);
 	expect(vehicleStore.getState().vehicles).toEqual([]);
 	expect(liveData.getState()).toEqual({ phase: "closed" });
 	expect(liveData.recorder.getState().recording).toBeNull();

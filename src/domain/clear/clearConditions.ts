@@ -16,7 +16,13 @@ export interface ClearChecks {
 
 /** Why a clear stopped before its request was sent. */
 export type ClearBlocker =
-	"otherVehicle" | "incompleteScan" | "nothingToClear" | "saveFailed" | "identityChanged" | "codesChanged";
+	| "otherVehicle"
+	| "incompleteScan"
+	| "freezeFrameUnread"
+	| "nothingToClear"
+	| "saveFailed"
+	| "identityChanged"
+	| "codesChanged";
 
 /** Judges a car that responds. A null value was not reported. */
 export function evaluateClearConditions(rpm: number | null, speedKmPerHour: number | null): ClearConditions {
@@ -36,6 +42,7 @@ export function hasClearableCodes(scan: CodeScan): boolean {
 /** A clear destroys the codes and the freeze frame, so `scan` must hold all of both. */
 export function findScanBlocker(scan: CodeScan, requestedVehicleId: string): ClearBlocker | null {
 	if (scan.vehicleId !== requestedVehicleId) return "otherVehicle";
-	if (!hasAllCodes(scan) || !isConclusive(scan.reading.freezeFrames.state)) return "incompleteScan";
+	if (!hasAllCodes(scan)) return "incompleteScan";
+	if (!isConclusive(scan.reading.freezeFrames.state)) return "freezeFrameUnread";
 	return hasClearableCodes(scan) ? null : "nothingToClear";
 }

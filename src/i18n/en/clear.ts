@@ -45,7 +45,11 @@ export const clear = {
 		},
 		incompleteScan: {
 			title: "The codes couldn't all be read",
-			message: "Clearing erases the codes and freeze frame for good, so Telltale needs a full copy first.",
+			message: "Clearing erases them for good, so Telltale needs a full copy first.",
+		},
+		freezeFrameUnread: {
+			title: "The freeze frame couldn't be read",
+			message: "Clearing would erase it for good. If this keeps happening, use another adapter: some can't read it.",
 		},
 		nothingToClear: { title: "No codes to clear", message: "The car no longer reports a stored or pending code." },
 		saveFailed: {

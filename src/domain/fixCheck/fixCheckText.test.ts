@@ -1,0 +1,38 @@
+import { loadCatalog } from "@/domain/catalog/catalog";
+import { buildVehicle } from "@/test/builders";
+import { buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
+import { evaluateFixCheck } from "./fixCheckStatus";
+import { buildFixCheckDocument, describeFixCheck } from "./fixCheckText";
+
+const MILES = { distanceUnit: "miles", temperatureUnit: "fahrenheit" };
+
+function describeScans(laterScans) {
+	return describeFixCheck(evaluateFixCheck(buildFixCheck({ laterScans })), MILES);
+}
+
+describe("describeFixCheck", () => {
+	it("gives the count and the remaining distance in the user's unit", () => {
+		expect(describeScans([buildScanAtDistance(10)]).message).toMatch(/^1 of 3 clean scans\. Drive at least 5\smi/);
+	});
+
+	it.each([
+		["before the first clean scan", []],
+		["after a partial scan", [buildScanAtDistance(10), buildScanAtDistance(20, { scan: { status: "failed" } })]],
+	])("gives no good news %s", (_, laterScans) => {
+		expect(describeScans(laterScans).title).toBe("Too early to tell");
+	});
+
+	it("explains a restarted count", () => {
+		expect(describeScans([buildScanAtDistance(50), buildScanAtDistance(1)]).message).toContain("the count restarted");
+	});
+});
+
+describe("buildFixCheckDocument", () => {
+	it("gives the verdict, the codes and the scans", () => {
+		const fixCheck = buildFixCheck({ laterScans: [buildScanAtDistance(16, { stored: ["P0301"] })] });
+
+		const { text } = buildFixCheckDocument(fixCheck, buildVehicle(), loadCatalog(), MILES);
+
+		expect(text).toMatch(/THE FAULT CAME BACK.*P0301 · Cylinder 1 misfire · Returned.*10\smi · Found P0301$/s);
+	});
+});
