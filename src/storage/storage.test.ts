@@ -68,6 +68,17 @@ describe.each([
 	});
 });
 
+it("remembers modules under a removed VIN pattern once another vehicle has it", () => {
+	const { storage } = createStorageFixture();
+	const knownModules = { ownerId: "KMHD84LFG", make: "Hyundai", search: { state: "complete" }, modules: [] };
+	storage.removeOwner(knownModules.ownerId);
+	storage.vehicles.save(buildVehicle({ vinPattern: knownModules.ownerId }));
+
+	storage.knownModules.save(knownModules);
+
+	expect(storage.knownModules.listAll()).toEqual([knownModules]);
+});
+
 it("keeps the records of other owners when one is removed", () => {
 	const { storage, getEntries } = createStorageFixture();
 	seedHistory(storage);

@@ -19,7 +19,7 @@ export interface Storage extends Repositories {
 }
 
 /** A vehicle owns records by its ID, and remembered modules by its VIN pattern. */
-function listOwnerIds({ id, vinPattern }: Vehicle): string[] {
+export function listOwnerIds({ id, vinPattern }: Vehicle): string[] {
 	return vinPattern === null ? [id] : [id, vinPattern];
 }
 

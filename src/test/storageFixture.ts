@@ -18,7 +18,7 @@ export function createStorageFixture(entries = {}) {
 
 	return {
 		storage: createStorage({ ...keyValueStore, set: setValue }),
-		getEntries: () => readEntries(keyValueStore),
+		getEntries: () => Object.fromEntries(keyValueStore.getAllKeys().map((key) => [key, keyValueStore.getString(key)])),
 		/** What a relaunched app would find. */
 		reopenStorage: () => createStorage(keyValueStore),
 		limitWrites: (count) => {
@@ -27,8 +27,10 @@ export function createStorageFixture(entries = {}) {
 	};
 }
 
-export function readEntries(keyValueStore) {
-	return Object.fromEntries(keyValueStore.getAllKeys().map((key) => [key, keyValueStore.getString(key)]));
+/** Finds the repositories by shape, so that a new one is included without a change here. */
+export function listRecordsByRepository(storage) {
+	const repositories = Object.entries(storage).filter(([, member]) => member.listAll);
+	return Object.fromEntries(repositories.map(([name, repository]) => [name, repository.listAll()]));
 }
 
 export function createBackupText(storage) {

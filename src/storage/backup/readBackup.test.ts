@@ -38,6 +38,11 @@ it.each([
 	["an unknown record type", "damaged", replaceRecords({ invoices: [] })],
 	["an invalid record after a valid one", "damaged", replaceRecords({ codeScans: [SCAN, { ...SCAN, reading: {} }] })],
 	["a scan without its vehicle", "damaged", replaceRecords({ codeScans: [{ ...SCAN, vehicleId: randomUUID() }] })],
+	[
+		"remembered modules without their vehicle",
+		"damaged",
+		replaceRecords({ knownModules: [{ ownerId: "KMHD84LFG", make: "", search: { state: "complete" }, modules: [] }] }),
+	],
 	["chunks without their recording", "damaged", replaceRecords({ recordings: [] })],
 	[
 		"a chunk under another vehicle than its recording",

@@ -1,4 +1,4 @@
-import { vinPatternSchema } from "@/domain/vehicle/vehicle";
+import { listOwnerIds } from "../storage";
 import type { BackupRecord, BackupRecords } from "./backupFormat";
 
 /**
@@ -9,13 +9,12 @@ export function createReferenceCheck({
 	vehicles,
 	recordings,
 }: Pick<BackupRecords, "vehicles" | "recordings">): (record: BackupRecord) => boolean {
-	const vehicleIds = new Set(vehicles.map(({ id }) => id));
+	const ownerIds = new Set(vehicles.flatMap(listOwnerIds));
 	const vehicleIdByRecordingId = new Map(recordings.map(({ id, vehicleId }) => [id, vehicleId]));
 
 	return (record) => {
 		if ("recordingId" in record && vehicleIdByRecordingId.get(record.recordingId) !== record.vehicleId) return false;
-		if ("ownerId" in record)
-			return vehicleIds.has(record.ownerId) || vinPatternSchema.safeParse(record.ownerId).success;
-		return !("vehicleId" in record) || vehicleIds.has(record.vehicleId);
+		if ("ownerId" in record) return ownerIds.has(record.ownerId);
+		return !("vehicleId" in record) || ownerIds.has(record.vehicleId);
 	};
 }
