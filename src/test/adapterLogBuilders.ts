@@ -1,4 +1,5 @@
 import { getBatchIndex, LINES_PER_BATCH, mergeLogBatches } from "../domain/adapterLog/logBatch";
+import { getDefaultSettings } from "../domain/settings/settings";
 
 /** Live-data traffic: a request and its response in turn, 40 ms apart. */
 export function buildLogLines(lineCount, startTimeMs = new Date(2027, 0, 8, 9, 38).getTime()) {
@@ -19,4 +20,8 @@ export function saveLogLines(storage, lines, vehicleId = null) {
 /** Returns the flushed lines, oldest first. */
 export function listLogLines(storage) {
 	return mergeLogBatches(storage.logBatches.listAll());
+}
+
+export function disableLog(storage) {
+	storage.settings.save({ ...getDefaultSettings({}), isLogEnabled: false });
 }

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
+import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance";
+import { Banner } from "@/components/ui/Banner";
+import { Footnote, Section } from "@/components/ui/Section";
+import { filterByOutcome, type SelfTestAssessment } from "@/domain/selfTests/assessment";
+import { describeComparison, describeMonitor, describeSelfTestVerdict } from "@/domain/selfTests/assessmentText";
+import { isCylinderMisfireCount, listMisfires } from "@/domain/selfTests/misfires";
+import { t } from "@/i18n";
+import { MisfireCard } from "./MisfireCard";
+import { SystemList } from "./SystemList";
+import { TestRows } from "./TestRows";
+
+export function SelfTestResults({ assessment }: { assessment: SelfTestAssessment }): ReactNode {
+	const { scan, verdict, tests, systems, hasSeveralEcus } = assessment;
+	const { title, message } = describeSelfTestVerdict(verdict);
+	const comparison = describeComparison(assessment);
+	const misfiresOfEcus = listMisfires(assessment);
+	const unchartedTests = tests.filter((test) => !isCylinderMisfireCount(test));
+	const flaggedTests = [...filterByOutcome(unchartedTests, "failed"), ...filterByOutcome(unchartedTests, "nearLimit")];
+	// A failed test takes the headline, and only an interrupted scan has a banner of its own.
+	const needsPartialBanner =
+		verdict.kind === "failed" && scan.status === "complete" && scan.reading.state === "incomplete";
+
+	return (
+		<>
+			<Banner {...SELF_TEST_APPEARANCE[verdict.kind]} title={title} message={message} />
+			{needsPartialBanner && (
+				<Banner
+					{...SELF_TEST_APPEARANCE.partial}
+					title={t("selfTests.verdict.partial.title")}
+					message={t("selfTests.verdict.partial.message")}
+				/>
+			)}
+			<InterruptedScanBanner scan={scan} />
+			{misfiresOfEcus.map((misfires) => (
+				<MisfireCard key={misfires.address} misfires={misfires} hasSeveralEcus={misfiresOfEcus.length > 1} />
+			))}
+			{flaggedTests.length > 0 && (
+				<Section label={t("selfTests.section.attention")}>
+					<TestRows tests={flaggedTests} getSubtitle={(test) => describeMonitor(test, hasSeveralEcus)} />
+				</Section>
+			)}
+			{systems.length > 0 && <SystemList assessment={assessment} />}
+			{comparison !== null && <Footnote>{comparison}</Footnote>}
+			<Footnote>{t("selfTests.footnote")}</Footnote>
+		</>
+	);
+}

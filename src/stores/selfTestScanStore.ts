@@ -1,0 +1,12 @@
+import type { SelfTestScan } from "@/domain/selfTests/selfTestScan";
+import { readSelfTests } from "@/obd/j1979/selfTestReader";
+import type { AppContext } from "./appContext";
+import { createScanStore, type ScanStore } from "./scanStore";
+
+export function createSelfTestScanStore(context: AppContext): ScanStore<SelfTestScan> {
+	return createScanStore(context, {
+		repository: context.storage.selfTestScans,
+		readVehicle: ({ session, signal, onProgress }) => readSelfTests(session, { signal, onProgress }),
+		buildScan: (metadata, reading) => ({ ...metadata, reading }),
+	});
+}
