@@ -1,1 +1,99 @@
-export const liveData = {} as const;
+const fuelTrimVerdicts = { low: "Low: running rich", high: "High: running lean" } as const;
+const coolantVerdicts = { high: "High: running hot" } as const;
+
+export const liveData = {
+	title: "Live Data",
+	tileSummary: "Watch sensors",
+	sensorCount_one: "{{count}} sensor",
+	sensorCount_other: "{{count}} sensors",
+	watchForCode: "Watch related sensors",
+	codeOverline: "Sensors for {{code}}",
+	hint: "Touch the chart to read a moment. Tap a sensor to chart it. If you are driving, record now and look later.",
+	chartedSensors: "On the chart",
+	recentRecordings: "Recent recordings",
+	noSensors: {
+		title: "No live sensors",
+		message: "This car answers, but shares none of the standard sensors. That is common in electric cars.",
+	},
+	reading: {
+		placeholder: "–",
+		waiting: "Waiting for the car",
+		missing: "No reading",
+		stale: "Not updating",
+		extent: "{{min}} to {{max}}",
+		labelledExtent: "Min {{min}} · Max {{max}}",
+	},
+	verdict: { low: "Low", normal: "Normal", high: "High" },
+	verdictBySensor: {
+		"05": coolantVerdicts,
+		"06": fuelTrimVerdicts,
+		"07": fuelTrimVerdicts,
+		"08": fuelTrimVerdicts,
+		"09": fuelTrimVerdicts,
+		"67": coolantVerdicts,
+	},
+	normalRange: "{{explanation}} Normal is {{min}} to {{max}} {{unit}} while {{conditions}}.",
+	conditionSeparator: " and ",
+	condition: {
+		engineRunning: "the engine is running",
+		engineWarm: "the engine is warm",
+		closedLoop: "the oxygen sensors are controlling the mixture",
+	},
+	chart: {
+		secondsAgo: "−{{seconds}} s",
+		now: "Now",
+		thousands: "{{value}}k",
+		livePeriod: "for the last {{seconds}} seconds",
+		summary: "Chart {{period}}. {{lines}}",
+		lineSummary: "{{name}}: {{min}} to {{max}} {{unit}}.",
+		emptyLineSummary: "{{name}}: no readings.",
+	},
+	link: {
+		lost: { adapter: "Adapter disconnected", car: "The car stopped answering" },
+		reconnecting: "Trying again ({{attemptNumber}} of {{attemptCount}}).",
+		whileRecording: "{{message}} The recording carries on when readings return.",
+		retry: "Retry",
+		vehicleChanged: {
+			title: "This may be another car",
+			message:
+				"The car that answered doesn't match the one you were watching, so readings have stopped. Any recording was saved.",
+			action: "Start again",
+		},
+	},
+	recorder: {
+		start: "Record",
+		stop: "Stop and save",
+		mark: "Mark moment",
+		marked: "Marker {{number}} added",
+		status: "Recording",
+		saved: "Recording saved",
+		open: "Replay",
+		storageFull: {
+			title: "Your phone is out of space",
+			notStarted: "Nothing is being recorded. Free some space and try again.",
+			stopped: "The recording has stopped. Everything up to the last few seconds was kept.",
+		},
+		leave: {
+			title: "Stop recording?",
+			message: "Leaving Live Data ends the recording. It will be saved in this vehicle's History.",
+			confirm: "Save and leave",
+			cancel: "Keep recording",
+		},
+	},
+	picker: {
+		open: "Choose sensors",
+		title: "Sensors",
+		selectedCount: "{{selectedCount}} of {{supportedCount}} selected",
+		subtitle: "The fewer you choose, the faster they update.",
+		search: "Search sensors",
+		limit: "Choose between 1 and {{maxCount}} sensors.",
+		noMatches: { title: "No sensor found", message: "Try another word. Your car may not share this sensor." },
+		preset: {
+			overview: "Overview",
+			fuelAndAir: "Fuel and air",
+			oxygen: "Oxygen sensors",
+			cooling: "Cooling",
+			charging: "Charging",
+		},
+	},
+} as const;

@@ -1,1 +1,31 @@
-export const recordings = {} as const;
+export const recordings = {
+	title: "Recording",
+	marker: "Marker {{number}}",
+	markerCount_one: "{{count}} marker",
+	markerCount_other: "{{count}} markers",
+	loading: "Opening the recording",
+	hint: "Tap the chart to read a moment, drag to move and pinch to zoom. Tap a sensor to chart it.",
+	zoomIn: "Zoom in",
+	zoomOut: "Zoom out",
+	earlier: "Show earlier",
+	later: "Show later",
+	chartPeriod: "from {{start}} to {{end}}",
+	interrupted: {
+		label: "cut short",
+		title: "This recording was cut short",
+		message: "The app closed or the phone ran out of space. Everything up to the last few seconds was kept.",
+	},
+	empty: { title: "No readings", message: "This recording holds no readings that can be shown." },
+	exportCsv: "Export CSV",
+	csv: {
+		fileName: "{{vehicleName}} recording {{dateTime}}",
+		time: "Time (s)",
+		note: "Note",
+		start: "{{vehicleName}}, recorded {{dateTime}}",
+	},
+	delete: {
+		action: "Delete recording",
+		title: "Delete this recording?",
+		message: "Its readings and markers will be removed from this phone. This can't be undone.",
+	},
+} as const;
