@@ -42,3 +42,16 @@ test("a full log that is turned off", async ({ app }) => {
 	await app.pressButton("Clear it");
 	await app.saveScreenshot("log-off-empty");
 });
+
+test("a full log that follows new lines", async ({ app }) => {
+	await app.launchApp({ seed: (storage) => saveLogLines(storage, buildLogLines(20_000)) });
+	await app.runWithControls((controls) =>
+		controls.getSimulator("misfire").injectFault({ kind: "late", commandPattern: /^0100/, delayMs: 8000 }),
+	);
+	await app.openTab("Adapter");
+	await app.pressButton("OBDLink CX");
+	await app.pressButton("Adapter log");
+
+	await expect(app.getText("0902")).toBeInViewport({ timeout: 30_000 });
+	await app.saveScreenshot("log-following");
+});

@@ -13,8 +13,8 @@ export interface SelfTestVerdict {
 		| "passed"
 		| "unsupported"
 		| "unsupportedProtocol";
-	/** The number of tests that failed, are near a limit or passed, whichever `kind` is about. */
-	count: number;
+	/** The tests that `kind` is about, such as those that failed. */
+	matchingTests: RatedTest[];
 	testCount: number;
 }
 
@@ -44,7 +44,7 @@ export function assessSelfTests(scan: SelfTestScan, previousScan: SelfTestScan |
 		scan,
 		comparedWith:
 			previousScan && tests.some(({ previousValue }) => previousValue !== null) ? previousScan.startedAt : null,
-		verdict: isUnsupported ? { kind: state, count: 0, testCount: 0 } : getVerdict(tests, isFullyRead),
+		verdict: isUnsupported ? { kind: state, matchingTests: [], testCount: 0 } : getVerdict(tests, isFullyRead),
 		tests,
 		systems: assessSystems(tests, unreadMonitorIds),
 		hasSeveralEcus: new Set(records.map(({ address }) => address)).size > 1,
@@ -57,16 +57,17 @@ export function filterByOutcome(tests: RatedTest[], outcome: TestOutcome): Rated
 
 function getVerdict(tests: RatedTest[], isFullyRead: boolean): SelfTestVerdict {
 	const testCount = tests.length;
-	const failedCount = filterByOutcome(tests, "failed").length;
-	const nearLimitCount = filterByOutcome(tests, "nearLimit").length;
-	const passedCount = filterByOutcome(tests, "passed").length;
+	const failedTests = filterByOutcome(tests, "failed");
+	const unratedMisfires = filterByOutcome(tests, "unrated").filter(isMisfireCount);
+	const nearLimitTests = filterByOutcome(tests, "nearLimit");
+	const passedTests = filterByOutcome(tests, "passed");
 
-	if (failedCount > 0) return { kind: "failed", count: failedCount, testCount };
-	if (!isFullyRead) return { kind: "partial", count: 0, testCount };
-	if (nearLimitCount > 0) return { kind: "nearLimit", count: nearLimitCount, testCount };
-	if (filterByOutcome(tests, "unrated").some(isMisfireCount)) return { kind: "unratedMisfires", count: 0, testCount };
-	if (passedCount === 0) return { kind: "noResult", count: 0, testCount };
-	return { kind: passedCount === testCount ? "passed" : "partlyPassed", count: passedCount, testCount };
+	if (failedTests.length > 0) return { kind: "failed", matchingTests: failedTests, testCount };
+	if (!isFullyRead) return { kind: "partial", matchingTests: [], testCount };
+	if (unratedMisfires.length > 0) return { kind: "unratedMisfires", matchingTests: unratedMisfires, testCount };
+	if (nearLimitTests.length > 0) return { kind: "nearLimit", matchingTests: nearLimitTests, testCount };
+	if (passedTests.length === 0) return { kind: "noResult", matchingTests: [], testCount };
+	return { kind: passedTests.length === testCount ? "passed" : "partlyPassed", matchingTests: passedTests, testCount };
 }
 
 function assessSystems(allTests: RatedTest[], allUnreadMonitorIds: string[]): SystemAssessment[] {

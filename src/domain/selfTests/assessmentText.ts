@@ -2,7 +2,7 @@ import { t } from "@/i18n";
 import { formatDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
 import type { SelfTestAssessment, SelfTestVerdict } from "./assessment";
-import { getMonitorName } from "./monitors";
+import { getMonitorName, getSystemName, getTestSystem } from "./monitors";
 import type { RatedTest } from "./ratedTest";
 
 interface VerdictDescription {
@@ -17,11 +17,13 @@ export interface MonitorGroup {
 	tests: RatedTest[];
 }
 
-export function describeSelfTestVerdict({ kind, count, testCount }: SelfTestVerdict): VerdictDescription {
+export function describeSelfTestVerdict({ kind, matchingTests, testCount }: SelfTestVerdict): VerdictDescription {
+	const count = matchingTests.length;
+	const systemNames = new Set(matchingTests.map(({ monitorId }) => getSystemName(getTestSystem(monitorId))));
 	return {
 		label: t(`selfTests.verdict.${kind}.label`, { count, testCount }),
 		title: t(`selfTests.verdict.${kind}.title`, { count, testCount }),
-		message: t(`selfTests.verdict.${kind}.message`),
+		message: t(`selfTests.verdict.${kind}.message`, { systems: [...systemNames].join(", ") }),
 	};
 }
 

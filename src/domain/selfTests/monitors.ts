@@ -77,6 +77,10 @@ export function getTestKind({ monitorId, testId }: TestRecord): TestKind {
 	return STANDARD_TESTS[getTestSystem(monitorId)]?.[testId] ?? "other";
 }
 
+export function getSystemName(system: TestSystem): string {
+	return t(`selfTests.system.${system}.name`);
+}
+
 export function getMonitorName(monitorId: string): string {
 	const { kind, index } = findMonitor(monitorId) ?? { kind: "other", index: 0 };
 	return t(`selfTests.monitor.${kind}`, {

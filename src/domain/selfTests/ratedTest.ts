@@ -8,7 +8,7 @@ const NEAR_LIMIT_FRACTION = 0.1;
 /** "unrated" is a value without usable limits, which cannot fail and so proves nothing. */
 export type TestOutcome = "failed" | "nearLimit" | "passed" | "unrated" | "notRun";
 
-/** In the unit of the record's scaling. A null limit is one that no value could cross. */
+/** In the unit of the record's scaling. A limit is null if no value could cross it, or if the two are inverted. */
 export interface Measurement {
 	value: number;
 	minimum: number | null;
@@ -42,11 +42,11 @@ function hasRun({ rawValue, rawMinimum, rawMaximum }: TestRecord): boolean {
 
 function scaleRecord({ scalingId, rawValue, rawMinimum, rawMaximum }: TestRecord): Measurement {
 	const { lowest, highest } = getRawBounds(scalingId);
-	return {
-		value: scaleRawValue(rawValue, scalingId),
-		minimum: rawMinimum === lowest ? null : scaleRawValue(rawMinimum, scalingId),
-		maximum: rawMaximum === highest ? null : scaleRawValue(rawMaximum, scalingId),
-	};
+	const value = scaleRawValue(rawValue, scalingId);
+	const minimum = scaleRawValue(rawMinimum, scalingId);
+	const maximum = scaleRawValue(rawMaximum, scalingId);
+	if (minimum > maximum) return { value, minimum: null, maximum: null };
+	return { value, minimum: rawMinimum === lowest ? null : minimum, maximum: rawMaximum === highest ? null : maximum };
 }
 
 function getOutcome(record: TestRecord, measurement: Measurement): TestOutcome {

@@ -13,18 +13,25 @@ const MAX_DECIMAL_COUNT = 4;
 export interface TestDescription {
 	name: string;
 	outcome: string;
-	value: string | null;
+	value: { amount: string; symbol: string } | null;
 	limits: string | null;
 	change: string | null;
 }
 
 interface ValueFormatter {
+	symbol: string;
+	/** Returns `value` in the user's units, without the symbol. */
+	formatAmount(value: number): string;
 	formatValue(value: number): string;
 	formatDifference(first: number, second: number): string;
 }
 
 function isSharedUnit(unit: TestUnit): unit is Unit {
 	return unitSchema.options.some((option) => option === unit);
+}
+
+function appendSymbol(amount: string, symbol: string): string {
+	return `${amount} ${symbol}`.trim();
 }
 
 function createValueFormatter(scalingId: string, preferences: UnitPreferences): ValueFormatter {
@@ -36,11 +43,14 @@ function createValueFormatter(scalingId: string, preferences: UnitPreferences): 
 		: t(`selfTests.unit.${unit}`);
 	const convertValue = (value: number): number =>
 		isSharedUnit(unit) ? convertQuantity({ value, unit }, preferences).value : value;
-	const formatAmount = (amount: number): string => `${formatNumber(amount, decimalCount)} ${symbol}`.trim();
+	const formatAmount = (value: number): string => formatNumber(convertValue(value), decimalCount);
 
 	return {
-		formatValue: (value) => formatAmount(convertValue(value)),
-		formatDifference: (first, second) => formatAmount(Math.abs(convertValue(first) - convertValue(second))),
+		symbol,
+		formatAmount,
+		formatValue: (value) => appendSymbol(formatAmount(value), symbol),
+		formatDifference: (first, second) =>
+			appendSymbol(formatNumber(Math.abs(convertValue(first) - convertValue(second)), decimalCount), symbol),
 	};
 }
 
@@ -65,7 +75,7 @@ export function describeTest(test: RatedTest, preferences: UnitPreferences): Tes
 	const formatter = createValueFormatter(test.scalingId, preferences);
 	return {
 		...heading,
-		value: formatter.formatValue(test.value),
+		value: { amount: formatter.formatAmount(test.value), symbol: formatter.symbol },
 		limits: describeLimits(test, formatter),
 		change: describeChange(test, formatter),
 	};
@@ -73,5 +83,5 @@ export function describeTest(test: RatedTest, preferences: UnitPreferences): Tes
 
 /** Returns the whole description as one line, for an export or a screen reader. */
 export function formatTestLine({ name, outcome, value, limits, change }: TestDescription): string {
-	return `${name}: ${joinSummary([value, outcome, limits, change])}`;
+	return `${name}: ${joinSummary([value && appendSymbol(value.amount, value.symbol), outcome, limits, change])}`;
 }

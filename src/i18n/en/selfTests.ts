@@ -3,6 +3,7 @@ export const selfTests = {
 	notRead: "Not read yet",
 	read: "Read self-tests",
 	readAgain: "Read again",
+	scanForCodes: "Scan for codes",
 	checkReadiness: "Check readiness",
 	intro: {
 		title: "Catch a fault early",
@@ -24,7 +25,7 @@ export const selfTests = {
 			label: "{{count}} failed",
 			title_one: "1 test failed",
 			title_other: "{{count}} tests failed",
-			message: "The car measured something outside its own limits. Scan for codes to see how serious it is.",
+			message: "{{systems}}: outside the car's own limits. A code scan helps to tell how serious that is.",
 		},
 		partial: {
 			label: "Not fully read",
@@ -35,7 +36,7 @@ export const selfTests = {
 			label: "{{count}} close to limit",
 			title_one: "1 test is close to the limit",
 			title_other: "{{count}} tests are close to the limit",
-			message: "Nothing has failed. Read again after a few drives: a value that keeps creeping closer points to wear.",
+			message: "{{systems}}: passing, but only just. A value that creeps closer with each reading points to wear.",
 		},
 		unratedMisfires: {
 			label: "Misfires counted",
@@ -56,7 +57,7 @@ export const selfTests = {
 		passed: {
 			label: "Passed",
 			title: "Every test passed",
-			message: "Each result is comfortably within the car's own limits.",
+			message: "Each result is within the car's own limits.",
 		},
 		unsupported: {
 			label: "Not available",

@@ -31,12 +31,9 @@ export function LogLineRow({ line: { timestampMs, direction, text }, previousLin
 					{format(timestampMs, "EEEE d MMM yyyy")}
 				</Text>
 			)}
-			<Row
+			<View
 				accessible
 				aria-label={`${t(`adapterLog.direction.${direction}`)} ${text}, ${format(timestampMs, "H:mm:ss")}`}
-				wrap
-				gap={0}
-				align="flex-start"
 				style={[styles.line, direction === "tx" && styles.command]}
 			>
 				<Row gap={5}>
@@ -48,7 +45,7 @@ export function LogLineRow({ line: { timestampMs, direction, text }, previousLin
 				<Text variant="monoCaption" color={appearance.color} style={styles.text}>
 					{text}
 				</Text>
-			</Row>
+			</View>
 		</View>
 	);
 }
@@ -56,7 +53,7 @@ export function LogLineRow({ line: { timestampMs, direction, text }, previousLin
 const styles = StyleSheet.create({
 	container: { paddingHorizontal: 12 },
 	date: { paddingTop: 14 },
-	line: { columnGap: 5, paddingVertical: 1 },
+	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: 5, paddingVertical: 1 },
 	// The gap groups each command with its response.
 	command: { paddingTop: 8 },
 	text: { flexGrow: 1, flexBasis: "50%" },

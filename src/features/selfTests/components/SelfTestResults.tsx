@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
 import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance";
@@ -12,19 +13,33 @@ import { SystemList } from "./SystemList";
 import { TestRows } from "./TestRows";
 
 export function SelfTestResults({ assessment }: { assessment: SelfTestAssessment }): ReactNode {
+	const navigation = useNavigation();
 	const { scan, verdict, tests, systems, hasSeveralEcus } = assessment;
 	const { title, message } = describeSelfTestVerdict(verdict);
 	const comparison = describeComparison(assessment);
 	const misfiresOfEcus = listMisfires(assessment);
+	const misfireCards = misfiresOfEcus.map((misfires) => (
+		<MisfireCard key={misfires.address} misfires={misfires} hasSeveralEcus={misfiresOfEcus.length > 1} />
+	));
+	const isVerdictAboutMisfires = verdict.matchingTests.some(isCylinderMisfireCount);
 	const unchartedTests = tests.filter((test) => !isCylinderMisfireCount(test));
 	const flaggedTests = [...filterByOutcome(unchartedTests, "failed"), ...filterByOutcome(unchartedTests, "nearLimit")];
 	// A failed test takes the headline, and only an interrupted scan has a banner of its own.
 	const needsPartialBanner =
 		verdict.kind === "failed" && scan.status === "complete" && scan.reading.state === "incomplete";
+	const codeScanAction = {
+		label: t("selfTests.scanForCodes"),
+		onPress: () => navigation.navigate("Scan", { vehicleId: scan.vehicleId, type: "codes" }),
+	};
 
 	return (
 		<>
-			<Banner {...SELF_TEST_APPEARANCE[verdict.kind]} title={title} message={message} />
+			<Banner
+				{...SELF_TEST_APPEARANCE[verdict.kind]}
+				title={title}
+				message={message}
+				action={verdict.kind === "failed" ? codeScanAction : undefined}
+			/>
 			{needsPartialBanner && (
 				<Banner
 					{...SELF_TEST_APPEARANCE.partial}
@@ -33,14 +48,13 @@ export function SelfTestResults({ assessment }: { assessment: SelfTestAssessment
 				/>
 			)}
 			<InterruptedScanBanner scan={scan} />
-			{misfiresOfEcus.map((misfires) => (
-				<MisfireCard key={misfires.address} misfires={misfires} hasSeveralEcus={misfiresOfEcus.length > 1} />
-			))}
+			{isVerdictAboutMisfires && misfireCards}
 			{flaggedTests.length > 0 && (
 				<Section label={t("selfTests.section.attention")}>
 					<TestRows tests={flaggedTests} getSubtitle={(test) => describeMonitor(test, hasSeveralEcus)} />
 				</Section>
 			)}
+			{!isVerdictAboutMisfires && misfireCards}
 			{systems.length > 0 && <SystemList assessment={assessment} />}
 			{comparison !== null && <Footnote>{comparison}</Footnote>}
 			<Footnote>{t("selfTests.footnote")}</Footnote>

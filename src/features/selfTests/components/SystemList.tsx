@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import type { SelfTestAssessment, SystemAssessment } from "@/domain/selfTests/assessment";
 import { describeSelfTestVerdict, groupByMonitor } from "@/domain/selfTests/assessmentText";
-import { getMonitorName, type TestSystem } from "@/domain/selfTests/monitors";
+import { getMonitorName, getSystemName, type TestSystem } from "@/domain/selfTests/monitors";
 import { t } from "@/i18n";
 import { TONE_COLORS } from "@/theme/tokens";
 import { TestRows } from "./TestRows";
@@ -26,7 +26,7 @@ export function SystemList({ assessment: { systems, hasSeveralEcus } }: { assess
 						<ItemRow
 							key={system}
 							leading={<Icon icon={icon} color={TONE_COLORS[tone].foreground} size={22} />}
-							title={t(`selfTests.system.${system}.name`)}
+							title={getSystemName(system)}
 							subtitle={describeSelfTestVerdict(verdict).label}
 							onPress={() => setOpenSystem(system)}
 						/>
@@ -49,11 +49,7 @@ interface SystemSheetProps {
 function SystemSheet({ assessment, hasSeveralEcus, onClose }: SystemSheetProps): ReactNode {
 	const { system, tests, unreadMonitorIds } = assessment;
 	return (
-		<Sheet
-			title={t(`selfTests.system.${system}.name`)}
-			message={t(`selfTests.system.${system}.explanation`)}
-			onClose={onClose}
-		>
+		<Sheet title={getSystemName(system)} message={t(`selfTests.system.${system}.explanation`)} onClose={onClose}>
 			{groupByMonitor(tests, hasSeveralEcus).map((group) => (
 				<Section key={group.title} label={group.title}>
 					<TestRows tests={group.tests} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepRow, type StepState } from "@/components/ui/StepRow";
 import { assessSelfTests, type SystemAssessment } from "@/domain/selfTests/assessment";
+import { getSystemName } from "@/domain/selfTests/monitors";
 import type { SelfTestScan } from "@/domain/selfTests/selfTestScan";
 import { t } from "@/i18n";
 
@@ -19,11 +20,7 @@ export function SystemSteps({ scan }: { scan: SelfTestScan | null }): ReactNode 
 		<RowGroup>
 			<StepRow title={t("selfTests.discoveryStep")} state={scan ? "done" : "active"} />
 			{systems.map((assessment) => (
-				<StepRow
-					key={assessment.system}
-					title={t(`selfTests.system.${assessment.system}.name`)}
-					state={getStepState(assessment)}
-				/>
+				<StepRow key={assessment.system} title={getSystemName(assessment.system)} state={getStepState(assessment)} />
 			))}
 		</RowGroup>
 	);

@@ -46,7 +46,10 @@ function TestRow({ test, subtitle }: { test: RatedTest; subtitle: string | undef
 			</Row>
 			{value !== null && (
 				<Row wrap gap={6} justify="space-between">
-					<Text variant="value">{value}</Text>
+					<Row gap={5} align="baseline">
+						<Text variant="value">{value.amount}</Text>
+						<Text color="textTertiary">{value.symbol}</Text>
+					</Row>
 					<Badge {...appearance} label={outcome} />
 				</Row>
 			)}
