@@ -17,19 +17,26 @@ import { findSensor } from "@/obd/j1979/sensorTable";
 import { BITMAP_PIDS, decodeSupportBitmap } from "@/obd/j1979/supportedPids";
 import { decodeTroubleCode } from "@/obd/j1979/troubleCodes";
 import { decodeVinPattern, isVinTruncated } from "@/obd/j1979/vinPattern";
+import { CODE_FORMATS, type CodeFormat } from "@/obd/modules/moduleCodes";
+import { decodeModuleResponse } from "@/obd/modules/moduleResponse";
+
+const hexTextSchema = z.string().transform((text) => text.replace(/\s/g, "").toUpperCase());
 
 export const exchangeSchema = z.object({
 	protocol: z.coerce.string().pipe(protocolSchema),
-	request: z.string().transform((text) => text.replace(/\s/g, "").toUpperCase()),
+	request: hexTextSchema,
 	response: z.string(),
+	responseId: hexTextSchema.nullish(),
+	codeFormat: z.enum(CODE_FORMATS).nullish(),
 });
 
 export type Exchange = z.infer<typeof exchangeSchema>;
 
 const INCOMPLETE_RESULT = { error: "incompleteResponse" };
+const READ_MODULE_CODES_REQUEST = /^(13|18|1902|19$)/;
 
 /** Runs the app's decoders on one recorded request and response. */
-export function decodeExchange({ protocol, request, response: text }: Exchange): object {
+export function decodeExchange({ protocol, request, response: text, responseId, codeFormat }: Exchange): object {
 	const response = parseElmResponse(request, text, request.startsWith("AT") ? null : protocol);
 	const [service = "", ...parameters] = request.match(/../g) ?? [];
 	if (service === "01") return decodePids(response, service, parameters);
@@ -39,6 +46,9 @@ export function decodeExchange({ protocol, request, response: text }: Exchange):
 			service,
 			parameters.filter((_, index) => index % 2 === 0),
 		);
+	if (READ_MODULE_CODES_REQUEST.test(request)) {
+		return decodeModule(response, responseId ?? getFirstAddress(response), codeFormat ?? "sae");
+	}
 	if (response.error) return describeError(response);
 	if (Object.values(REQUEST_BY_CODE_KIND).includes(service)) return decodeCodes(response, protocol);
 	if (request.startsWith(VIN_REQUEST)) return decodeVin(response);
@@ -52,6 +62,18 @@ function describeError({ error, negativeResponses }: ElmResponse): object {
 function decodeCodes(response: ElmResponse, protocol: Protocol): object {
 	const { codesByAddress, isIntact } = decodeCodeResponse({ ...response, negativeResponses: [] }, protocol);
 	return isIntact ? { dtcs: sortDistinct([...codesByAddress.values()].flat()) } : INCOMPLETE_RESULT;
+}
+
+function decodeModule(response: ElmResponse, responseId: string, codeFormat: CodeFormat): object {
+	const decoded = decodeModuleResponse(response, responseId, codeFormat);
+	if (decoded.kind === "codes") return { moduleDtcs: decoded.codes };
+	if (decoded.kind === "negative") return { error: "negativeResponse", negativeResponseCode: decoded.responseCode };
+	return { error: decoded.error };
+}
+
+/** A truncated message goes first, so that another module's complete one does not hide it. */
+function getFirstAddress({ incompleteAddresses, messages, negativeResponses }: ElmResponse): string {
+	return incompleteAddresses[0] ?? (messages[0] ?? negativeResponses[0])?.address ?? "";
 }
 
 function decodeVin({ messages }: ElmResponse): object {

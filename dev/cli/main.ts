@@ -1,6 +1,7 @@
 import { runDecodeCommand } from "./decodeCommand";
 import { runLiveCommand } from "./liveCommand";
 import { runLookupCommand } from "./lookupCommand";
+import { runModulesCommand } from "./modulesCommand";
 import { runScanCommand } from "./scanCommand";
 import { runServeCommand } from "./serveCommand";
 
@@ -8,6 +9,7 @@ const COMMANDS = [
 	{ name: "serve", usage: "--port N --scenario NAME [--latency-profile none|ble30|ble15|wifi]", run: runServeCommand },
 	{ name: "scan", usage: "--port N [--host HOST]", run: runScanCommand },
 	{ name: "live", usage: "--port N [--host HOST] --pids 0C,0D --duration-seconds S", run: runLiveCommand },
+	{ name: "modules", usage: "--port N [--host HOST] [--make M]", run: runModulesCommand },
 	{ name: "lookup", usage: "[--make M] [--model M] [--year Y] [--fuel F] < codes.txt", run: runLookupCommand },
 	{ name: "decode", usage: "< exchanges.jsonl", run: runDecodeCommand },
 ];

@@ -25,9 +25,23 @@ export function createVehicleStore(storage: Storage): VehicleStore {
 		if (!shallow(vehicles, store.getState().vehicles)) store.setState({ vehicles });
 	});
 
+	/** Removes the modules remembered under `vinPattern` once no vehicle has that pattern. */
+	function releaseVinPattern(vinPattern: string | null): void {
+		const isInUse = readVehicles().some((vehicle) => vehicle.vinPattern === vinPattern);
+		if (vinPattern !== null && !isInUse) storage.removeOwner(vinPattern);
+	}
+
 	return {
 		...store,
-		saveVehicle: storage.vehicles.save,
-		deleteVehicle: (vehicle) => storage.removeOwner(vehicle.id),
+		saveVehicle: (vehicle) => {
+			const previousVinPattern = storage.vehicles.findLatest(vehicle.id)?.vinPattern ?? null;
+			const isSaved = storage.vehicles.save(vehicle);
+			releaseVinPattern(previousVinPattern);
+			return isSaved;
+		},
+		deleteVehicle: (vehicle) => {
+			storage.removeOwner(vehicle.id);
+			releaseVinPattern(vehicle.vinPattern);
+		},
 	};
 }

@@ -1,7 +1,7 @@
 /** World manufacturer identifiers: the first three characters of a VIN. Sister makes share some of them. */
 const VIN_PREFIXES_BY_MAKE: Record<string, string[]> = {
 	Acura: ["19U", "19V", "JH4", "5J8", "2HN"],
-	"Alfa Romeo": ["ZAR"],
+	"Alfa Romeo": ["ZAR", "ZAS"],
 	Audi: ["WAU", "WA1", "WUA", "TRU"],
 	BMW: ["WBA", "WBS", "WBX", "WBY", "5UX", "5YM", "4US"],
 	Buick: ["1G4", "2G4", "5GA"],
@@ -22,11 +22,12 @@ const VIN_PREFIXES_BY_MAKE: Record<string, string[]> = {
 	"Land Rover": ["SAL"],
 	Lexus: ["JTH", "JTJ", "2T2", "58A"],
 	Lincoln: ["1LN", "2LM", "3LN", "5LM"],
+	Maserati: ["ZAM", "ZN6"],
 	Mazda: ["JM1", "JM3", "JMZ", "3MZ"],
 	"Mercedes-Benz": ["WDB", "WDC", "WDD", "W1K", "W1N", "4JG"],
 	Mini: ["WMW"],
 	Mitsubishi: ["JA3", "JA4", "JMB", "4A3"],
-	Nissan: ["JN1", "JN8", "1N4", "1N6", "3N1", "5N1", "SJN"],
+	Nissan: ["JN1", "JN8", "1N4", "1N6", "3N1", "3N6", "JN6", "5N1", "SJN"],
 	Peugeot: ["VF3", "VR3"],
 	Porsche: ["WP0", "WP1"],
 	Renault: ["VF1"],
@@ -40,8 +41,48 @@ const VIN_PREFIXES_BY_MAKE: Record<string, string[]> = {
 	Volvo: ["YV1", "YV4"],
 };
 
+export const GM_MAKES = [
+	...["Chevrolet", "Buick", "Cadillac", "GMC", "Holden", "Hummer"],
+	...["Daewoo", "Geo", "Oldsmobile", "Pontiac", "Saab", "Saturn"],
+];
+export const PSA_MAKES = ["Peugeot", "Citroën", "DS"];
+/** Built on GM platforms, and since 2017 on PSA's. */
+export const OPEL_MAKES = ["Opel", "Vauxhall"];
+
+/** Prefixes that identify a manufacturer group but not one make. */
+const GROUP_PREFIXES = [
+	{
+		makes: ["Chrysler", "Dodge", "Jeep", "Ram"],
+		patterns: [/^[1-3][A-D][2-46-8]/, /^[1-3]J[2-46-8]/],
+	},
+	{
+		makes: OPEL_MAKES,
+		patterns: [/^(W0[068LSV]|V0L|VSX|VX[EK]|VN1|SED|SK[AF]|XUF|XWF|Y6D|Z12|1G0|4GD)/],
+	},
+	{
+		makes: GM_MAKES,
+		patterns: [
+			/^([1-6]G|2C[0127CGKN]|137|1H[ATV]|1Y1|4K[BD]|4N[ST]|4VZ|4W1|54D|5S3|5WE|5Y2|722|7GZ|3N6|JN6)/,
+			/^(8AG|8GG|8LD|93C|9BG|9GA|ADM|B01|G4G|G61|GKA|J8[1BDZ]|JAL|JF4|JG[12NT]|KL[1-8AY])/,
+			/^(L4C|LR[BE]|LSG|MA8|MM[MU]|SU[LP]|TNA|UU6|W04|YK1|YSC|YTN|Z3B)/,
+		],
+	},
+	{
+		makes: PSA_MAKES,
+		patterns: [/^(VF[FGZ]|VGA|VR1|VS[378]|WF[37]|FV[37]|8A[DE]|8BC|8GD|93[56]|9V[78]|LPA|MZZ|PNA|SDB|TW6)/],
+	},
+];
+
 /** Returns the most likely make for `vinPattern`, or null for an unknown prefix. */
 export function findMakeByVinPattern(vinPattern: string): string | null {
 	const prefix = vinPattern.slice(0, 3);
 	return Object.entries(VIN_PREFIXES_BY_MAKE).find(([, prefixes]) => prefixes.includes(prefix))?.[0] ?? null;
+}
+
+/** Returns every make that `vinPattern` can indicate, the most likely first. */
+export function listMakesByVinPattern(vinPattern: string | null): string[] {
+	if (vinPattern === null) return [];
+	const likelyMake = findMakeByVinPattern(vinPattern);
+	const groups = GROUP_PREFIXES.filter(({ patterns }) => patterns.some((pattern) => pattern.test(vinPattern)));
+	return [...(likelyMake ? [likelyMake] : []), ...groups.flatMap(({ makes }) => makes)];
 }

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Banner } from "@/components/ui/Banner";
+import { buildModuleEntry } from "@/domain/modules/moduleEntries";
+import { describeFailingModules, getEntryTitle } from "@/domain/modules/moduleText";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
+import { t } from "@/i18n";
+import { useFailingModules } from "@/stores/moduleHooks";
+import { MODULE_ICON } from "./moduleAppearance";
+
+/** Goes beside the engine's headline. Renders nothing unless a module code is failing now. */
+export function FailingModulesBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {
+	const navigation = useNavigation();
+	const failingModules = useFailingModules(vehicle.id);
+	if (failingModules.length === 0) return null;
+
+	const titles = new Set(failingModules.map(({ module }) => getEntryTitle(buildModuleEntry(module))));
+	return (
+		<Banner
+			tone="primary"
+			icon={MODULE_ICON}
+			title={describeFailingModules(failingModules)}
+			message={t("modules.failing.message", { systems: [...titles].join(", ") })}
+			onPress={() => navigation.navigate("ModuleResults", { vehicleId: vehicle.id })}
+		/>
+	);
+}
