@@ -131,8 +131,7 @@ const OVERRIDE_FILES: unknown[][] = [
 
 /** Returns the bundled JSON files. Throws a ZodError if one does not match its schema. */
 export function loadCatalogData(): CatalogData {
-	// The compiled parser takes less than half the time of the default one on this much data.
-	return z.compile(catalogDataSchema).parse({
+	const data: unknown = {
 		systems: SYSTEM_FILES.map(([system, writtenEntries, components, conditions, codeMapping]) => ({
 			system,
 			writtenEntries,
@@ -145,5 +144,7 @@ export function loadCatalogData(): CatalogData {
 		manufacturerEntries: MANUFACTURER_FILES.flat(),
 		overrides: OVERRIDE_FILES.flat(),
 		searchVocabulary,
-	});
+	};
+	// The compiled validator takes half the time of parse, which copies the data. Only parse reports what is invalid.
+	return z.validate(z.compile(catalogDataSchema), data) ? data : catalogDataSchema.parse(data);
 }

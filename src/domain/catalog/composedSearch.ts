@@ -31,8 +31,9 @@ export function createComposedSearch(
 		// A term that no placement has must be in the fault's own text, which rules out most faults quickly.
 		let candidates = documents;
 		for (const term of terms) {
-			const isPlacementTerm = isLabel(term.trim()) || allPositionsText.includes(term);
-			if (!isPlacementTerm) candidates = candidates.filter(({ text }) => text.includes(term));
+			const word = term.trim();
+			const isPlacementTerm = isLabel(word) || allPositionsText.includes(term);
+			if (!isPlacementTerm) candidates = candidates.filter(({ text }) => text.includes(word));
 		}
 
 		const codes: string[] = [];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { type Fuel, fuelSchema } from "@/domain/vehicle/vehicle";
 import relatedCodeRules from "./data/relatedCodes.json";
+import { appliesToFuel } from "./fuelAdvice";
 
 /** Whole codes, or leading characters that stand for a range: "U01" matches U0100 to U01FF. */
 const codePrefixesSchema = z.array(z.string().regex(/^[PCBU][0-3][0-9A-F]{1,3}$/)).nonempty();
@@ -15,7 +16,6 @@ const ruleSchema = z.strictObject({
 });
 
 type Pattern = z.infer<typeof patternSchema>;
-type Rule = z.infer<typeof ruleSchema>;
 
 /** Ordered from the most specific rule to the least. */
 const RULES = z.array(ruleSchema).parse(relatedCodeRules);
@@ -35,7 +35,7 @@ export function findRelatedCodes(codes: string[], fuel: Fuel | undefined): Relat
 	const groups: RelatedCodeGroup[] = [];
 	let ungroupedCodes = [...new Set(codes)];
 
-	for (const { patterns, advice } of RULES.filter((rule) => isRuleForFuel(rule, fuel))) {
+	for (const { patterns, advice } of RULES.filter((rule) => appliesToFuel(rule, fuel))) {
 		for (const pattern of patterns) {
 			const match = matchPattern(pattern, ungroupedCodes);
 			if (match) {
@@ -45,10 +45,6 @@ export function findRelatedCodes(codes: string[], fuel: Fuel | undefined): Relat
 		}
 	}
 	return groups;
-}
-
-function isRuleForFuel(rule: Rule, fuel: Fuel | undefined): boolean {
-	return fuel === undefined || rule.fuels === undefined || rule.fuels.includes(fuel);
 }
 
 function matchPattern(pattern: Pattern, codes: string[]): Omit<RelatedCodeGroup, "advice"> | null {

@@ -19,6 +19,7 @@ describe("searchCodes", () => {
 
 	it.each([
 		["gas cap", "P0457"],
+		[" Gas  cap.", "P0457"],
 		["misfire", "P0300"],
 		["misf", "P0300"],
 		["spark plugs", "P0300"],

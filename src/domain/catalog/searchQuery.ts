@@ -25,15 +25,17 @@ export function createQueryParser({ synonyms, ignoredWords }: SearchVocabulary):
 		Object.entries(synonyms).flatMap(([term, phrases]) => phrases.map((phrase) => [phrase, term] as const)),
 	);
 	const longestFirst = [...termsBySynonym.keys()].sort((a, b) => b.length - a.length);
-	const synonymPattern = new RegExp(`\\b(${longestFirst.join("|")})s?\\b`, "g");
+
+	function replaceSynonyms(text: string): string {
+		const phrases = longestFirst.filter((phrase) => text.includes(phrase));
+		if (phrases.length === 0) return text;
+		const pattern = new RegExp(`\\b(${phrases.join("|")})s?\\b`, "g");
+		return text.replace(pattern, (match, phrase: string) => termsBySynonym.get(phrase) ?? match);
+	}
 
 	return (text) => {
-		const typedText = normalizeSearchText(text);
-		const translatedText = typedText.replace(
-			synonymPattern,
-			(match, phrase: string) => termsBySynonym.get(phrase) ?? match,
-		);
-		const typedWords = splitWords(typedText);
+		const typedWords = splitWords(normalizeSearchText(text));
+		const translatedText = replaceSynonyms(typedWords.join(" "));
 		const translatedWords = splitWords(translatedText).filter((word) => !ignoredWords.includes(word));
 		const readings = translatedWords.join() === typedWords.join() ? [typedWords] : [translatedWords, typedWords];
 		return readings.filter((words) => words.length > 0).map(buildQuery);
