@@ -30,7 +30,7 @@ test("a repair that holds and then fails", async ({ app }) => {
 		simulator.vehicle.repairFaults();
 		simulator.injectFault({ kind: "late", commandPattern: /^04$/, delayMs: 2000 });
 	});
-	await app.getText("Stop it, then turn the ignition back on.").waitFor({ state: "hidden" });
+	await app.getText("Engine is off").waitFor();
 	await app.saveScreenshot("clear-confirm");
 
 	await app.pressButton("Clear codes");
@@ -50,7 +50,10 @@ test("a repair that holds and then fails", async ({ app }) => {
 	await app.saveScreenshot("fix-check-held");
 
 	await app.runWithControls((controls) => controls.getSimulator("misfire").vehicle.repeatFaults());
-	await driveAndVerify(app, "The fault came back");
+	await app.pressButton("Scan again");
+	await app.getText("The fault came back").waitFor();
+	await app.saveScreenshot("fix-check-returned-on-codes");
+	await app.pressButton("The fault came back");
 	await app.saveScreenshot("fix-check-returned");
 
 	await app.pressButton(/^Back$/);
@@ -114,6 +117,30 @@ test("a connection lost during the clear", async ({ app }) => {
 
 	await app.pressButton("Too early to tell");
 	await app.saveFullScreenshot("fix-check-awaiting-monitors");
+});
+
+test("an unanswered clear, and a fault that is set again at once", async ({ app }) => {
+	await app.launchApp({ scenario: "caf0-default" });
+	await scanVehicle(app);
+	await openClearDialog(app);
+	await app.runWithControls((controls) =>
+		controls
+			.getSimulator("caf0-default")
+			.injectFault({ kind: "errorMessage", message: "NO DATA", commandPattern: /^04$/ }),
+	);
+	await app.pressButton("Clear codes");
+	await app.getText("Not cleared").waitFor();
+	await app.saveScreenshot("clear-no-response");
+
+	await app.runWithControls((controls) => {
+		const simulator = controls.getSimulator("caf0-default");
+		simulator.onCommand(simulator.vehicle.repeatFaults);
+	});
+	await app.pressButton("Try again");
+	await app.getText("Clear codes?").waitFor();
+	await app.pressButton("Clear codes");
+	await app.getText("Cleared, but back").waitFor();
+	await app.saveScreenshot("clear-fault-returned");
 });
 
 test("Verify fix without a clear", async ({ app }) => {

@@ -1,7 +1,9 @@
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { isFullyRead } from "@/domain/codes/openCodes";
+import { type RatedCode, rateCodes } from "@/domain/codes/ratedCode";
+import type { FixCheck } from "@/domain/fixCheck/fixCheck";
 import { type FixCheckStatus, listCurrentFixChecks } from "@/domain/fixCheck/fixCheckStatus";
-import { useStorageQuery } from "./hooks";
+import { useAppContext, useStorageQuery, useVehicle } from "./hooks";
 
 /** In order of precedence. */
 export function useCurrentFixChecks(vehicleId: string, now: Date): FixCheckStatus[] {
@@ -15,4 +17,12 @@ export function useScansToCompare(vehicleId: string): CodeScan[] {
 		const latestScan = codeScans.findLatest(vehicleId);
 		return codeScans.list(vehicleId, (scan) => scan !== latestScan && isFullyRead(scan));
 	});
+}
+
+/** Empty if the clear record has been deleted. */
+export function useCodesBeforeClear({ vehicleId, clearId }: FixCheck): RatedCode[] {
+	const { catalog } = useAppContext();
+	const vehicle = useVehicle(vehicleId);
+	const record = useStorageQuery((storage) => storage.clearRecords.findById(vehicleId, clearId));
+	return vehicle && record ? rateCodes(record.scanBefore.reading, catalog, vehicle) : [];
 }

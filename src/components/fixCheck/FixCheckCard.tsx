@@ -8,9 +8,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { REQUIRED_CLEAN_SCAN_COUNT } from "@/domain/fixCheck/fixCheck";
 import type { FixCheckStatus } from "@/domain/fixCheck/fixCheckStatus";
-import { describeFixCheck, summarizeCodes } from "@/domain/fixCheck/fixCheckText";
+import { describeFixCheck, describeUntestedFixNowCodes, summarizeCodes } from "@/domain/fixCheck/fixCheckText";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
+import { useCodesBeforeClear } from "@/stores/fixCheckHooks";
 import { useSettings } from "@/stores/hooks";
 import type { ColorName } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -21,6 +22,7 @@ const SCAN_NUMBERS = Array.from({ length: REQUIRED_CLEAN_SCAN_COUNT }, (_, index
 export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPress?(): void }): ReactNode {
 	const { title, message } = describeFixCheck(status, useSettings());
 	const { fixCheck, decidingCode } = status;
+	const warning = describeUntestedFixNowCodes(status, useCodesBeforeClear(fixCheck));
 	return (
 		<Card isRaised onPress={onPress}>
 			<Row wrap gap={6} justify="space-between">
@@ -38,6 +40,11 @@ export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPr
 			)}
 			{decidingCode.state === "held" && <ScanSegments filledCount={REQUIRED_CLEAN_SCAN_COUNT} color="success" />}
 			<Text color="textSecondary">{message}</Text>
+			{warning !== null && (
+				<Text variant="control" color="danger">
+					{warning}
+				</Text>
+			)}
 		</Card>
 	);
 }

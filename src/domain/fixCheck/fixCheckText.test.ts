@@ -2,7 +2,7 @@ import { loadCatalog } from "@/domain/catalog/catalog";
 import { buildVehicle } from "@/test/builders";
 import { buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
 import { evaluateFixCheck } from "./fixCheckStatus";
-import { buildFixCheckDocument, describeFixCheck } from "./fixCheckText";
+import { buildFixCheckDocument, describeFixCheck, describeUntestedFixNowCodes } from "./fixCheckText";
 
 const MILES = { distanceUnit: "miles", temperatureUnit: "fahrenheit" };
 
@@ -24,6 +24,24 @@ describe("describeFixCheck", () => {
 
 	it("explains a restarted count", () => {
 		expect(describeScans([buildScanAtDistance(50), buildScanAtDistance(1)]).message).toContain("the count restarted");
+	});
+});
+
+describe("describeUntestedFixNowCodes", () => {
+	function describeWarning(urgency, laterScans) {
+		return describeUntestedFixNowCodes(evaluateFixCheck(buildFixCheck({ laterScans })), [{ code: "P0301", urgency }]);
+	}
+
+	it("warns against driving with a cleared fixNow code", () => {
+		expect(describeWarning("fixNow", [])).toContain("P0301. Repair that before you drive on.");
+	});
+
+	it("is null for a lower urgency", () => {
+		expect(describeWarning("fixSoon", [])).toBeNull();
+	});
+
+	it("is null after a clean scan", () => {
+		expect(describeWarning("fixNow", [buildScanAtDistance(10)])).toBeNull();
 	});
 });
 

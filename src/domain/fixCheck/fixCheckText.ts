@@ -1,4 +1,6 @@
 import type { Catalog } from "@/domain/catalog/codeInfo";
+import type { RatedCode } from "@/domain/codes/ratedCode";
+import { formatDistanceCounter } from "@/domain/readiness/quantityText";
 import { buildTextDocument, type TextDocument } from "@/domain/reports/textDocument";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import { formatQuantity } from "@/domain/units/quantity";
@@ -41,6 +43,17 @@ export function describeFixCheck(
 	};
 }
 
+/** A Fix Check asks for driving, which is unsafe with a fixNow fault that was cleared but not repaired. */
+export function describeUntestedFixNowCodes({ codes }: FixCheckStatus, codesBeforeClear: RatedCode[]): string | null {
+	const untestedCodes = codes
+		.filter((progress) => progress.state === "watching" && progress.cleanScanCount === 0)
+		.map(({ code }) => code);
+	const fixNowCodes = codesBeforeClear
+		.filter(({ code, urgency }) => urgency === "fixNow" && untestedCodes.includes(code))
+		.map(({ code }) => code);
+	return fixNowCodes.length > 0 ? t("fixCheck.fixNowWarning", { codes: summarizeCodes(fixNowCodes) }) : null;
+}
+
 /** Returns the code's state or count, and what it is waiting for or when it was decided. */
 export function describeCodeProgress(
 	progress: CodeProgress,
@@ -67,7 +80,7 @@ export function describeObservation(
 	const { distanceSinceClearKm } = observation.emissionsStatus;
 	return {
 		result: describeObservationResult(observation, watchedCodes),
-		distance: distanceSinceClearKm === null ? null : formatDistance(distanceSinceClearKm, preferences),
+		distance: distanceSinceClearKm === null ? null : formatDistanceCounter(distanceSinceClearKm, preferences),
 	};
 }
 
@@ -101,7 +114,7 @@ function describeCleanScans(count: number): string {
 function describeVerdict(codes: CodeProgress[]): string {
 	const returnedCodes = codes.filter(({ state }) => state === "returned").map(({ code }) => code);
 	if (returnedCodes.length === 0) return t("fixCheck.held", { requiredCount: REQUIRED_CLEAN_SCAN_COUNT });
-	return t("fixCheck.returned", { count: returnedCodes.length, codes: summarizeCodes(returnedCodes) });
+	return t("fixCheck.returned", { codes: summarizeCodes(returnedCodes) });
 }
 
 function describeRequirement(requirement: Requirement | null, preferences: UnitPreferences): string {
@@ -110,7 +123,9 @@ function describeRequirement(requirement: Requirement | null, preferences: UnitP
 		case "monitor":
 			return t("fixCheck.requirement.monitor", { monitorName: t(`readiness.monitor.${requirement.monitor}.name`) });
 		case "distance":
-			return t("fixCheck.requirement.distance", { distance: formatDistance(requirement.remainingKm, preferences) });
+			return t("fixCheck.requirement.distance", {
+				distance: formatQuantity({ value: requirement.remainingKm, unit: "kilometres" }, preferences),
+			});
 		default:
 			return t(`fixCheck.requirement.${requirement.kind}`);
 	}
@@ -124,8 +139,4 @@ function describeObservationResult(
 	if (foundCodes.length > 0) return t("fixCheck.observation.found", { codes: foundCodes.join(", ") });
 	if (isAfterClear) return t("fixCheck.observation.afterClear");
 	return hasAllCodes ? t("fixCheck.observation.absent") : t("fixCheck.observation.partial");
-}
-
-function formatDistance(distanceKm: number, preferences: UnitPreferences): string {
-	return formatQuantity({ value: distanceKm, unit: "kilometres" }, preferences);
 }

@@ -67,16 +67,16 @@ export function ClearResultScreen({ navigation, route }: StackScreenProps<"Clear
 			footer={footerByFollowUp[selectFollowUp(record, latestScan)]}
 		>
 			<Banner {...CLEAR_OUTCOME_APPEARANCE[getClearOutcome(record)]} title={summary} message={message} />
+			<Section label={t("clear.result.codes")}>
+				<CodeChangeList changes={listClearChanges(record)} vehicle={vehicle} />
+				{verification !== null && <Footnote>{verification}</Footnote>}
+			</Section>
 			{fixCheck && (
 				<FixCheckCard
 					status={evaluateFixCheck(fixCheck)}
 					onPress={() => navigation.navigate("FixCheck", { vehicleId, fixCheckId: fixCheck.id })}
 				/>
 			)}
-			<Section label={t("clear.result.codes")}>
-				<CodeChangeList changes={listClearChanges(record)} vehicle={vehicle} />
-				{verification !== null && <Footnote>{verification}</Footnote>}
-			</Section>
 			{record.ecuResponses.length > 0 && (
 				<Section label={t("clear.result.controlUnits")}>
 					<RowGroup>

@@ -1,6 +1,7 @@
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
+import { CodeActions } from "@/components/fixCheck/CodeActions";
 import { FixCheckCard } from "@/components/fixCheck/FixCheckCard";
 import { Button } from "@/components/ui/Button";
 import { RoundButton } from "@/components/ui/RoundButton";
@@ -31,6 +32,7 @@ export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck
 	const requestedFixCheck = useStorageQuery((storage) =>
 		fixCheckId ? storage.fixChecks.findById(vehicleId, fixCheckId) : null,
 	);
+	const latestScan = useStorageQuery((storage) => storage.codeScans.findLatest(vehicleId));
 	if (!vehicle) return null;
 
 	const status = requestedFixCheck ? evaluateFixCheck(requestedFixCheck) : currentStatuses[0];
@@ -38,6 +40,7 @@ export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck
 
 	const { fixCheck } = status;
 	const otherStatuses = currentStatuses.filter((other) => other.fixCheck.id !== fixCheck.id);
+	const isCurrent = otherStatuses.length < currentStatuses.length;
 	const clearedAt = t("fixCheck.clearedAt", { time: formatRelativeDateTime(fixCheck.startedAt, currentDate) });
 	return (
 		<Screen
@@ -52,11 +55,15 @@ export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck
 				/>
 			}
 			footer={
-				<Button
-					icon={ScanLine}
-					label={t("fixCheck.verify")}
-					onPress={() => navigation.navigate("Scan", { vehicleId, type: "fixCheck" })}
-				/>
+				status.decidingCode.state === "watching" ? (
+					<Button
+						icon={ScanLine}
+						label={t("fixCheck.verify")}
+						onPress={() => navigation.navigate("Scan", { vehicleId, type: "fixCheck" })}
+					/>
+				) : (
+					<CodeActions vehicleId={vehicleId} currentScan={isCurrent ? latestScan : null} />
+				)
 			}
 		>
 			<FixCheckCard status={status} />

@@ -29,11 +29,11 @@ export const clear = {
 		saved: "This scan is saved in History",
 		readyOff: "The READY light is off",
 		readyOffHint: "Check the dashboard, then tick this.",
-		hint: {
-			ignitionOff: "Turn it on without starting the engine.",
-			engineRunning: "Stop it, then turn the ignition back on.",
-			rpmUnknown: "The car isn't reporting its engine speed, so this can't be confirmed.",
-			moving: "The car is moving. Park first.",
+		unmet: {
+			ignitionOff: { title: "Turn the ignition on", hint: "Don't start the engine." },
+			engineRunning: { title: "Switch the engine off", hint: "Then turn the ignition back on." },
+			rpmUnknown: { title: "Can't tell if the engine is off", hint: "The car isn't reporting its engine speed." },
+			moving: { title: "Park the car", hint: "It reports that it is moving." },
 		},
 	},
 	blocked: {
@@ -101,7 +101,8 @@ export const clear = {
 		unknown: {
 			title: "Result unknown",
 			summary: "The clear wasn't confirmed",
-			message: "The car couldn't be read afterwards, so the codes may or may not be gone. Scan to find out.",
+			message:
+				"The car couldn't be read afterwards, so the codes may or may not be gone. The next full scan will tell.",
 		},
 	},
 	result: {

@@ -26,15 +26,24 @@ interface ClearChecklistProps {
 }
 
 export function ClearChecklist({ checks: { conditions, readyOff }, onChangeReadyOff }: ClearChecklistProps): ReactNode {
-	const hint = conditions && conditions !== "met" ? t(`clear.check.hint.${conditions}`) : undefined;
+	const unmetCondition = conditions === "met" ? null : conditions;
 	const isReadyOff = readyOff === "confirmed";
 	return (
 		<View aria-live="polite">
 			<RowGroup>
 				{LIVE_CHECKS.map((check) => {
 					const state = conditions ? STEP_STATES[conditions][check] : "active";
-					const subtitle = state === "failed" ? hint : undefined;
-					return <StepRow key={check} title={t(`clear.check.${check}`)} state={state} subtitle={subtitle} />;
+					if (state !== "failed" || !unmetCondition) {
+						return <StepRow key={check} title={t(`clear.check.${check}`)} state={state} />;
+					}
+					return (
+						<StepRow
+							key={check}
+							title={t(`clear.check.unmet.${unmetCondition}.title`)}
+							subtitle={t(`clear.check.unmet.${unmetCondition}.hint`)}
+							state={state}
+						/>
+					);
 				})}
 				<StepRow title={t("clear.check.saved")} state="passed" />
 				{readyOff !== "notRequired" && (

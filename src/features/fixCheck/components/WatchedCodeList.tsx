@@ -39,8 +39,8 @@ export function WatchedCodeList({ codes, vehicle }: { codes: CodeProgress[]; veh
 					<ItemRow
 						key={monitor}
 						leading={<Icon icon={Route} color="primary" />}
-						title={t("fixCheck.driveGuide")}
-						subtitle={t(`readiness.monitor.${monitor}.name`)}
+						title={t(`readiness.monitor.${monitor}.name`)}
+						subtitle={t("fixCheck.driveGuide")}
 						onPress={() => navigation.navigate("DriveGuide", { vehicleId: vehicle.id, monitor })}
 					/>
 				))}
