@@ -9,6 +9,7 @@ import { TICK_FRACTIONS } from "./valueAxis";
 
 const LINE_WIDTH = 2;
 const DOT_RADIUS = 4;
+const FLAG_PATH = "M -0.5 -5 L 9 0 L -0.5 5 Z";
 /** The canvas extends this far above, below and to the right of the plot, so that a dot is not clipped. */
 export const CANVAS_MARGIN = 6;
 
@@ -20,7 +21,7 @@ interface ChartCanvasProps {
 	scrollDurationMs: number;
 }
 
-/** Paths change only with the data. Between renders, the UI thread scrolls them to the start of `frame.range`. */
+/** Paths change only with the data. After each render, the UI thread scrolls them on for `scrollDurationMs`. */
 export function ChartCanvas({
 	frame,
 	geometries,
@@ -29,39 +30,41 @@ export function ChartCanvas({
 	scrollDurationMs,
 }: ChartCanvasProps): ReactNode {
 	const { colors } = useTheme();
-	const [firstLine, secondLine] = geometries;
-	const dotX = getPlotX(cursorMs ?? frame.range.endMs, frame);
-	const targetScrollX = getPlotX(frame.range.startMs, frame);
-	const scrollX = useSharedValue(targetScrollX);
-	const transform = useDerivedValue(() => [{ translateX: -scrollX.get() }, { translateY: CANVAS_MARGIN }]);
+	const { range, width, height } = frame;
+	// Reversed, so that the first series is drawn on top.
+	const lines = geometries.map((geometry, index) => ({ ...geometry, color: colors[getSeriesColor(index)] })).reverse();
+	const scrollStartX = getPlotX(range.startMs, frame);
+	const scrollEndX = getPlotX(range.startMs + scrollDurationMs, frame);
+	const dotX = getPlotX(cursorMs ?? range.endMs, frame) - scrollEndX;
+	const scrollX = useSharedValue(scrollStartX);
+	const scrollTransform = useDerivedValue(() => [{ translateX: -scrollX.get() }]);
 
 	useEffect(() => {
-		scrollX.set(withTiming(targetScrollX, { duration: scrollDurationMs, easing: Easing.linear }));
-	}, [scrollX, targetScrollX, scrollDurationMs]);
+		// Without this, an animation that is replaced before its second frame would never move.
+		scrollX.set(scrollStartX);
+		scrollX.set(withTiming(scrollEndX, { duration: scrollDurationMs, easing: Easing.linear }));
+	}, [scrollX, scrollStartX, scrollEndX, scrollDurationMs]);
 
 	return (
 		<Canvas style={styles.canvas}>
-			{TICK_FRACTIONS.map((fraction) => {
-				const y = CANVAS_MARGIN + fraction * frame.height;
-				return (
-					<Line
-						key={fraction}
-						p1={{ x: 0, y }}
-						p2={{ x: frame.width + CANVAS_MARGIN, y }}
-						color={colors.outline}
-						strokeWidth={1}
-					/>
-				);
-			})}
-			<Group transform={transform}>
-				{markerTimesMs.map((timeMs) => (
-					<Marker key={timeMs} x={getPlotX(timeMs, frame)} height={frame.height} color={colors.textSecondary} />
+			<Group transform={[{ translateY: CANVAS_MARGIN }]} strokeWidth={1}>
+				{TICK_FRACTIONS.map((fraction) => fraction * height).map((y) => (
+					<Line key={y} p1={{ x: 0, y }} p2={{ x: width + CANVAS_MARGIN, y }} color={colors.outline} />
 				))}
-				{cursorMs !== null && (
-					<Line p1={{ x: dotX, y: 0 }} p2={{ x: dotX, y: frame.height }} color={colors.textPrimary} strokeWidth={1} />
+				<Group transform={scrollTransform}>
+					{markerTimesMs.map((timeMs) => (
+						<Marker key={timeMs} x={getPlotX(timeMs, frame)} height={height} color={colors.textSecondary} />
+					))}
+					<Group style="stroke" strokeWidth={LINE_WIDTH} strokeCap="round" strokeJoin="round">
+						{lines.map(({ segments, color }) => (
+							<Path key={color} path={buildPath(segments)} color={color} />
+						))}
+					</Group>
+				</Group>
+				{cursorMs !== null && <Line p1={{ x: dotX, y: 0 }} p2={{ x: dotX, y: height }} color={colors.textPrimary} />}
+				{lines.map(
+					({ dotY, color }) => dotY !== null && <Circle key={color} cx={dotX} cy={dotY} r={DOT_RADIUS} color={color} />,
 				)}
-				{secondLine && <SeriesLine {...secondLine} dotX={dotX} color={colors[getSeriesColor(1)]} />}
-				{firstLine && <SeriesLine {...firstLine} dotX={dotX} color={colors[getSeriesColor(0)]} />}
 			</Group>
 		</Canvas>
 	);
@@ -73,19 +76,10 @@ function buildPath(segments: Point[][]): SkPath {
 	return builder.detach();
 }
 
-function SeriesLine({ segments, dotX, dotY, color }: LineGeometry & { dotX: number; color: string }): ReactNode {
-	return (
-		<Group color={color}>
-			<Path path={buildPath(segments)} style="stroke" strokeWidth={LINE_WIDTH} strokeCap="round" strokeJoin="round" />
-			{dotY !== null && <Circle cx={dotX} cy={dotY} r={DOT_RADIUS} />}
-		</Group>
-	);
-}
-
 function Marker({ x, height, color }: { x: number; height: number; color: string }): ReactNode {
 	return (
 		<Group color={color} transform={[{ translateX: x }]}>
-			<Path path="M -0.5 -5 L 9 0 L -0.5 5 Z" />
+			<Path path={FLAG_PATH} />
 			<Line p1={{ x: 0, y: 0 }} p2={{ x: 0, y: height }} strokeWidth={1}>
 				<DashPathEffect intervals={[3, 3]} />
 			</Line>

@@ -71,7 +71,7 @@ export const liveData = {
 		storageFull: {
 			title: "Your phone is out of space",
 			notStarted: "Nothing is being recorded. Free some space and try again.",
-			stopped: "The recording has stopped. Everything up to the last few seconds was kept.",
+			stopped: "The recording has stopped. All but the last few seconds were kept.",
 		},
 		leave: {
 			title: "Stop recording?",

@@ -13,9 +13,9 @@ export const recordings = {
 	interrupted: {
 		label: "cut short",
 		title: "This recording was cut short",
-		message: "The app closed or the phone ran out of space. Everything up to the last few seconds was kept.",
+		message: "The app closed or the phone ran out of space. All but the last few seconds were kept.",
 	},
-	empty: { title: "No readings", message: "This recording holds no readings that can be shown." },
+	empty: { title: "No readings", message: "There is nothing to chart in this recording." },
 	exportCsv: "Export CSV",
 	csv: {
 		fileName: "{{vehicleName}} recording {{dateTime}}",

@@ -73,7 +73,7 @@ export function createLiveData(context: CoreContext): LiveData {
 		const state = store.getState();
 		if (state.phase !== "open" || state.pids.length === 0 || isPaused) return;
 
-		const { profile, pids } = state;
+		const { profile, pids, stream: previousStatus } = state;
 		const stopPublishing = traces.startPublishing();
 		streamController = new AbortController();
 		const { signal } = streamController;
@@ -89,9 +89,8 @@ export function createLiveData(context: CoreContext): LiveData {
 			updateOpenState({ stream });
 		}
 
-		handleStatus({ phase: "streaming" });
-		const options = { profile, initialSession, pids, signal, onSamples: addSamples, onStatus: handleStatus };
-		void Promise.allSettled([streamSensors(vehicleAccess, options)]);
+		const options = { profile, initialSession, previousStatus, pids, signal, onSamples: addSamples };
+		void Promise.allSettled([streamSensors(vehicleAccess, { ...options, onStatus: handleStatus })]);
 	}
 
 	function closeLiveData(): void {

@@ -20,18 +20,26 @@ interface StreamOptions extends PollOptions {
 	profile: VehicleProfile;
 	/** A session with that car that was opened just now, or null to open one. */
 	initialSession: VehicleSession | null;
+	/** If this has a failure, the stream starts as a reconnection, so the failure is shown until samples arrive. */
+	previousStatus: StreamStatus;
 	onStatus(status: StreamStatus): void;
 }
 
-/** Polls and reconnects. Resolves after reporting "disconnected" or "vehicleChanged", and rejects only with `AbortError`. */
+/** Polls and reconnects until it reports "disconnected" or "vehicleChanged". Rejects only with `AbortError`. */
 export async function streamSensors(
 	vehicleAccess: VehicleAccess,
-	{ profile, initialSession, pids, signal, onSamples, onStatus }: StreamOptions,
+	{ profile, initialSession, previousStatus, pids, signal, onSamples, onStatus }: StreamOptions,
 ): Promise<void> {
 	let session = initialSession;
 	let attemptNumber = 0;
+	if ("failure" in previousStatus) {
+		attemptNumber = 1;
+		onStatus({ phase: "reconnecting", failure: previousStatus.failure, attemptNumber });
+	} else {
+		onStatus({ phase: "streaming" });
+	}
 
-	// An attempt has succeeded only once samples arrive, so a link that connects and then fails is not retried for ever.
+	// An attempt succeeds only once a value arrives, so a link that connects and then fails is not retried endlessly.
 	const handleSamples: PollOptions["onSamples"] = (samples, conditions) => {
 		throwIfAborted(signal);
 		if (attemptNumber > 0 && samples.some(({ value }) => value !== null)) {

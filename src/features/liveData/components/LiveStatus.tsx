@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { AdapterStatus } from "@/components/adapter/AdapterStatus";
+import { useBatteryVoltagePolling } from "@/components/adapter/useBatteryVoltagePolling";
 import { StatusPill } from "@/components/ui/StatusPill";
 import { formatElapsedTime } from "@/domain/recording/recordingText";
 import { t } from "@/i18n";
@@ -12,6 +13,7 @@ const CLOCK_INTERVAL_MS = 250;
 /** The running recording's clock, or else the adapter's state. */
 export function LiveStatus(): ReactNode {
 	const { phase, recording } = useStore(useAppContext().liveData.recorder);
+	useBatteryVoltagePolling();
 	return phase === "recording" ? <RecordingClock startedAt={recording.startedAt} /> : <AdapterStatus />;
 }
 

@@ -9,7 +9,7 @@ export function useIsRecording(): boolean {
 	return useStore(useAppContext().liveData.recorder, ({ phase }) => phase === "recording");
 }
 
-/** Connects while the calling screen is open. It polls while the app is visible and something shows or records samples. */
+/** Connects while the calling screen is open. It polls in the foreground, while samples are shown or recorded. */
 export function useLiveData(vehicleId: string, code: string | undefined): LiveDataState {
 	const { liveData } = useAppContext();
 	const navigation = useNavigation();
