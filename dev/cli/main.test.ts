@@ -35,6 +35,13 @@ it("counts live samples from the served simulator", async () => {
 	expect(sampleCount).toBeGreaterThan(0);
 });
 
+it("reads the served simulator's modules", async () => {
+	const { status, modules } = await runAgainstServer("modules");
+
+	expect(status).toBe("complete");
+	expect(modules[0]).toMatchObject({ system: "abs", address: "7D1", outcome: "read", codes: { length: 2 } });
+});
+
 it("names the option that is invalid", async () => {
 	await expect(runCli("scan", "--port", "abc")).rejects.toThrow("Expected a port number");
 });

@@ -56,13 +56,17 @@ const GROUP_PREFIXES = [
 		patterns: [/^[1-3][A-D][2-46-8]/, /^[1-3]J[2-46-8]/],
 	},
 	{
+		makes: ["Jeep", "Fiat", "Dodge", "Ram"],
+		patterns: [/^(ZAC|ZFB|988|1J[CDT]|2B[CD]|DA4|SNE|VYE)/],
+	},
+	{
 		makes: OPEL_MAKES,
 		patterns: [/^(W0[068LSV]|V0L|VSX|VX[EK]|VN1|SED|SK[AF]|XUF|XWF|Y6D|Z12|1G0|4GD)/],
 	},
 	{
 		makes: GM_MAKES,
 		patterns: [
-			/^([1-6]G|2C[0127CGKN]|137|1H[ATV]|1Y1|4K[BD]|4N[ST]|4VZ|4W1|54D|5S3|5WE|5Y2|722|7GZ|3N6|JN6)/,
+			/^([1-6]G|2C[0127CGKNT]|137|1H[ATV]|1Y1|4K[BD]|4N[ST]|4VZ|4W1|54D|5S3|5WE|5Y2|722|7GZ|3N6|JN6)/,
 			/^(8AG|8GG|8LD|93C|9BG|9GA|ADM|B01|G4G|G61|GKA|J8[1BDZ]|JAL|JF4|JG[12NT]|KL[1-8AY])/,
 			/^(L4C|LR[BE]|LSG|MA8|MM[MU]|SU[LP]|TNA|UU6|W04|YK1|YSC|YTN|Z3B)/,
 		],
