@@ -4,16 +4,16 @@ import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { showToast, ToastHost } from "@/components/ui/ToastHost";
+import { ToastHost } from "@/components/ui/ToastHost";
 import { ErrorBoundary } from "@/features/errors/ErrorBoundary";
 import { EntitlementGate } from "@/features/purchase/EntitlementGate";
-import { t } from "@/i18n";
 import { NavigationRoot } from "@/navigation/NavigationRoot";
 import type { Services } from "@/services/services";
 import { createAppContext } from "@/stores/appContext";
 import { AppContextProvider } from "@/stores/hooks";
 import { AppearanceProvider } from "@/theme/AppearanceProvider";
 import { FONT_ASSETS } from "@/theme/typography";
+import { useAppLifecycle } from "./useAppLifecycle";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -26,12 +26,7 @@ export function App({ services }: { services: Services }): ReactNode {
 		if (isReady) SplashScreen.hide();
 	}, [isReady]);
 
-	useEffect(() => context.storage.onWriteFailure(() => showToast("error", t("errors.saveFailed"))), [context]);
-
-	useEffect(() => {
-		void context.connectionStore.reconnectAtLaunch();
-		return context.connectionStore.disconnectAdapter;
-	}, [context]);
+	useAppLifecycle(context);
 
 	if (!isReady) return null;
 	return (

@@ -1,10 +1,13 @@
 import type { DeviceLocale } from "@/domain/settings/deviceLocale";
+import { createEmitter } from "@/lib/emitter";
+import { createCarDisplay } from "@/services/carDisplay/createCarDisplay";
 import type { KeyValueStore } from "@/services/keyValueStore";
 import type { Services } from "@/services/services";
 import type { LatencyProfile } from "../simulator/link/latency";
 import { type AdapterControls, createFakeAdapterLink } from "./fakeAdapterLink";
 import { createFakeEntitlement, type EntitlementControls } from "./fakeEntitlement";
 import { createFakeFileService, type FileControls } from "./fakeFileService";
+import { createFakeHeadUnit, type HeadUnitControls } from "./fakeHeadUnit";
 import { createFakeKeyValueStore, createMemoryKeyValueStore, type StorageControls } from "./fakeKeyValueStore";
 
 const DEFAULT_LOCALE: DeviceLocale = { regionCode: "GB", measurementSystem: "metric", temperatureUnit: "celsius" };
@@ -17,8 +20,15 @@ export interface FakeServicesOptions {
 	isLocked?: boolean;
 }
 
-export interface FakeControls extends AdapterControls, EntitlementControls, FileControls, StorageControls {
+export interface FakeControls
+	extends AdapterControls,
+		EntitlementControls,
+		FileControls,
+		HeadUnitControls,
+		StorageControls {
 	getSettingsOpenCount(): number;
+	/** Returns a function that removes `listener`. */
+	onSettingsOpened(listener: () => void): () => void;
 }
 
 /** Imports no React Native module, so plain Node tests can use it. */
@@ -31,12 +41,15 @@ export function createFakeServices({
 	const fakeLink = createFakeAdapterLink(latencyProfile);
 	const fakeEntitlement = createFakeEntitlement(isLocked);
 	const fakeFiles = createFakeFileService();
+	const fakeHeadUnit = createFakeHeadUnit();
 	const fakeStorage = createFakeKeyValueStore(keyValueStore);
+	const settingsOpened = createEmitter();
 	let settingsOpenCount = 0;
 
 	return {
 		services: {
 			adapterLink: fakeLink.adapterLink,
+			carDisplay: createCarDisplay(fakeHeadUnit.autoPlay),
 			entitlement: fakeEntitlement.entitlement,
 			files: fakeFiles.files,
 			keyValueStore: fakeStorage.keyValueStore,
@@ -44,14 +57,17 @@ export function createFakeServices({
 			createId: createRandomUuid,
 			openSystemSettings: async () => {
 				settingsOpenCount += 1;
+				settingsOpened.emit();
 			},
 		},
 		controls: {
 			...fakeLink.controls,
 			...fakeEntitlement.controls,
 			...fakeFiles.controls,
+			...fakeHeadUnit.controls,
 			...fakeStorage.controls,
 			getSettingsOpenCount: () => settingsOpenCount,
+			onSettingsOpened: settingsOpened.subscribe,
 		},
 	};
 }

@@ -1,5 +1,6 @@
 import type { AdapterLink } from "@/services/adapterLink/adapterLink";
 import { createAdapterLink } from "@/services/adapterLink/createAdapterLink";
+import type { TcpSocket } from "@/services/adapterLink/tcpTransport";
 import type { LatencyProfile } from "../simulator/link/latency";
 import { SCENARIOS, type ScenarioName } from "../simulator/scenarios/scenarios";
 import { createSimulator, type Simulator } from "../simulator/simulator";
@@ -7,13 +8,16 @@ import { createFakeBleManager } from "./fakeBleManager";
 import { buildAdapterPeripheral, UNRELATED_PERIPHERALS } from "./fakePeripherals";
 import { createFakeSocket } from "./fakeSocket";
 
-const WIFI_SCENARIO_NAME: ScenarioName = "misfire";
-const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
+export const WIFI_SCENARIO_NAME: ScenarioName = "misfire";
+export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 
 export interface AdapterControls {
 	getSimulator(scenarioName: ScenarioName): Simulator;
 	/** Returns the simulator that was connected last, or `misfire` before any connection. */
 	getActiveSimulator(): Simulator;
+	getActiveScenarioName(): ScenarioName;
+	/** True while the phone has a Bluetooth or Wi-Fi connection to the active simulator. */
+	isAdapterConnected(): boolean;
 	setBluetoothPermission(isGranted: boolean): void;
 	/** Turning Bluetooth off drops a live connection. */
 	setBluetoothEnabled(isEnabled: boolean): void;
@@ -27,10 +31,10 @@ export function createFakeAdapterLink(latencyProfile: LatencyProfile): {
 	controls: AdapterControls;
 } {
 	const simulators: Partial<Record<ScenarioName, Simulator>> = {};
+	const openSockets = new Set<TcpSocket>();
 	let activeScenarioName = WIFI_SCENARIO_NAME;
 	let isPermissionGranted = true;
 	let isWifiReachable = true;
-	let socket: ReturnType<typeof createFakeSocket> | undefined;
 
 	function getSimulator(scenarioName: ScenarioName): Simulator {
 		simulators[scenarioName] ??= createSimulator({ scenario: SCENARIOS[scenarioName], latencyProfile });
@@ -50,7 +54,9 @@ export function createFakeAdapterLink(latencyProfile: LatencyProfile): {
 			const simulator = getSimulator(WIFI_SCENARIO_NAME);
 			const isReachable = isWifiReachable && simulator.isPluggedIn();
 			if (isReachable) activeScenarioName = WIFI_SCENARIO_NAME;
-			socket = createFakeSocket(isReachable ? simulator : null, onConnect);
+			const socket = createFakeSocket(isReachable ? simulator : null, onConnect);
+			openSockets.add(socket);
+			socket.on("close", () => openSockets.delete(socket));
 			return socket;
 		},
 		requestPermissions: async (permissions) =>
@@ -64,13 +70,15 @@ export function createFakeAdapterLink(latencyProfile: LatencyProfile): {
 		controls: {
 			getSimulator,
 			getActiveSimulator: () => getSimulator(activeScenarioName),
+			getActiveScenarioName: () => activeScenarioName,
+			isAdapterConnected: () => openSockets.size > 0 || bleManager.isDeviceConnected(activeScenarioName),
 			setBluetoothPermission: (isGranted) => {
 				isPermissionGranted = isGranted;
 			},
 			setBluetoothEnabled: (isEnabled) => bleManager.setState(isEnabled ? "PoweredOn" : "PoweredOff"),
 			setWifiReachable: (isReachable) => {
 				isWifiReachable = isReachable;
-				if (!isReachable) socket?.destroy();
+				if (!isReachable) for (const socket of openSockets) socket.destroy();
 			},
 		},
 	};

@@ -3,6 +3,8 @@ import type { Entitlement } from "@/services/entitlement/entitlement";
 export interface EntitlementControls {
 	/** While the store is unreachable, `purchase` and `restore` reject. */
 	setStoreReachable(isReachable: boolean): void;
+	/** Locks the app from its next launch until `purchase` succeeds. */
+	revokePurchase(): void;
 }
 
 /** Always unlocked, or with `isLocked`, locked until `purchase` succeeds. */
@@ -31,6 +33,9 @@ export function createFakeEntitlement(isLocked: boolean): { entitlement: Entitle
 		controls: {
 			setStoreReachable: (isReachable) => {
 				isStoreReachable = isReachable;
+			},
+			revokePurchase: () => {
+				isOwned = false;
 			},
 		},
 	};

@@ -1,3 +1,4 @@
+import { HybridAutoPlay, ListTemplate } from "@iternio/react-native-auto-play";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { AppState, Linking, Platform } from "react-native";
@@ -6,6 +7,7 @@ import { createMMKV } from "react-native-mmkv";
 import { requestMultiple } from "react-native-permissions";
 import TcpSocket from "react-native-tcp-socket";
 import { createAdapterLink } from "./adapterLink/createAdapterLink";
+import { createCarDisplay } from "./carDisplay/createCarDisplay";
 import { createPaidAppEntitlement } from "./entitlement/paidAppEntitlement";
 import { createNativeFileService } from "./files/nativeFileService";
 import type { Services } from "./services";
@@ -20,6 +22,7 @@ export function createNativeServices(): Services {
 			platform: Platform,
 			appState: AppState,
 		}),
+		carDisplay: createCarDisplay({ HybridAutoPlay, ListTemplate }),
 		entitlement: createPaidAppEntitlement(),
 		files: createNativeFileService(),
 		keyValueStore: createMMKV({ id: "telltale" }),

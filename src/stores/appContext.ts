@@ -2,13 +2,16 @@ import { loadCatalog } from "@/domain/catalog/catalog";
 import type { Catalog } from "@/domain/catalog/codeInfo";
 import type { Services } from "@/services/services";
 import { createStorage, type Storage } from "@/storage/storage";
+import { type AdapterLog, createAdapterLog } from "./adapterLog";
+import { type CarDisplayStore, createCarDisplayStore } from "./carDisplayStore";
 import { type ConnectionStore, createConnectionStore } from "./connectionStore";
+import { createLiveData, type LiveData } from "./liveData/liveData";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
 import { createVehicleAccess, type VehicleAccess } from "./vehicleAccess";
 import { createVehicleStore, type VehicleStore } from "./vehicleStore";
 
-/** The objects that live as long as the app. */
-export interface AppContext {
+/** What every feature's store is built on. */
+export interface CoreContext {
 	services: Services;
 	catalog: Catalog;
 	storage: Storage;
@@ -18,11 +21,25 @@ export interface AppContext {
 	vehicleAccess: VehicleAccess;
 }
 
+/** The objects that live as long as the app. */
+export interface AppContext extends CoreContext {
+	adapterLog: AdapterLog;
+	carDisplayStore: CarDisplayStore;
+	liveData: LiveData;
+}
+
 export function createAppContext(services: Services): AppContext {
 	const storage = createStorage(services.keyValueStore);
 	const settingsStore = createSettingsStore(storage, services.locale);
 	const vehicleStore = createVehicleStore(storage);
 	const connectionStore = createConnectionStore(services.adapterLink, storage);
 	const vehicleAccess = createVehicleAccess(connectionStore, vehicleStore, storage);
-	return { services, catalog: loadCatalog(), storage, settingsStore, vehicleStore, connectionStore, vehicleAccess };
+	const catalog = loadCatalog();
+	const core = { services, catalog, storage, settingsStore, vehicleStore, connectionStore, vehicleAccess };
+	return {
+		...core,
+		adapterLog: createAdapterLog(core),
+		carDisplayStore: createCarDisplayStore(core),
+		liveData: createLiveData(core),
+	};
 }
