@@ -1,0 +1,67 @@
+import FileText from "lucide-react-native/icons/file-text";
+import Lock from "lucide-react-native/icons/lock";
+import Warehouse from "lucide-react-native/icons/warehouse";
+import { type ReactNode, useTransition } from "react";
+import { IconTile } from "@/components/ui/Icon";
+import { ItemRow } from "@/components/ui/ItemRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Section } from "@/components/ui/Section";
+import { Spinner } from "@/components/ui/Spinner";
+import type { Services } from "@/services/services";
+import { loadSampleGarage } from "../sampleData/loadSampleGarage";
+import type { FakeControls } from "../services/createFakeServices";
+import type { SharedFile } from "../services/fakeFileService";
+import { usePolledValue } from "./usePolledValue";
+
+interface AppTabProps {
+	services: Services;
+	controls: FakeControls;
+	onRestartApp(): void;
+	onOpenFile(file: SharedFile): void;
+}
+
+export function AppTab({ services, controls, onRestartApp, onOpenFile }: AppTabProps): ReactNode {
+	const [isLoading, startLoading] = useTransition();
+	const lastSharedFile = usePolledValue(() => controls.getSharedFiles().at(-1));
+
+	async function restartWithSampleGarage(): Promise<void> {
+		await loadSampleGarage(services.keyValueStore);
+		onRestartApp();
+	}
+
+	function restartLocked(): void {
+		controls.revokePurchase();
+		onRestartApp();
+	}
+
+	return (
+		<>
+			<Section label="Restart the app">
+				<RowGroup>
+					<ItemRow
+						leading={<IconTile icon={Warehouse} tone="primary" />}
+						title="Load sample garage"
+						subtitle={isLoading ? "Scanning the simulated cars…" : "Adds cars with months of history. Yours are kept."}
+						trailing={isLoading && <Spinner color="primary" />}
+						onPress={isLoading ? undefined : () => startLoading(restartWithSampleGarage)}
+					/>
+					<ItemRow
+						leading={<IconTile icon={Lock} tone="primary" />}
+						title="Lock until purchased"
+						subtitle="Opens on the purchase screen."
+						onPress={restartLocked}
+					/>
+				</RowGroup>
+			</Section>
+			<Section label="Last shared file">
+				<RowGroup>
+					<ItemRow
+						leading={<IconTile icon={FileText} />}
+						title={lastSharedFile?.name ?? "Nothing shared yet"}
+						onPress={lastSharedFile && (() => onOpenFile(lastSharedFile))}
+					/>
+				</RowGroup>
+			</Section>
+		</>
+	);
+}
