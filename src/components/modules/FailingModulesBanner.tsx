@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
+import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { buildModuleEntry } from "@/domain/modules/moduleEntries";
 import { describeFailingModules, getEntryTitle } from "@/domain/modules/moduleText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
+import { formatRelativeDay } from "@/lib/dateFormat";
 import { useFailingModules } from "@/stores/moduleHooks";
 import { MODULE_ICON } from "./moduleAppearance";
 
@@ -12,7 +14,9 @@ import { MODULE_ICON } from "./moduleAppearance";
 export function FailingModulesBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const navigation = useNavigation();
 	const failingModules = useFailingModules(vehicle.id);
-	if (failingModules.length === 0) return null;
+	const currentDate = useCurrentDate();
+	const [latestFailure] = failingModules;
+	if (!latestFailure) return null;
 
 	const titles = new Set(failingModules.map(({ module }) => getEntryTitle(buildModuleEntry(module))));
 	return (
@@ -21,6 +25,7 @@ export function FailingModulesBanner({ vehicle }: { vehicle: Vehicle }): ReactNo
 			icon={MODULE_ICON}
 			title={describeFailingModules(failingModules)}
 			message={t("modules.failing.message", { systems: [...titles].join(", ") })}
+			label={formatRelativeDay(latestFailure.scan.startedAt, currentDate)}
 			onPress={() => navigation.navigate("ModuleResults", { vehicleId: vehicle.id })}
 		/>
 	);

@@ -23,6 +23,14 @@ describe("the text export", () => {
 		expect(buildModuleScanDocument(SCAN, VEHICLE).text).toContain(expected);
 	});
 
+	it("tells two modules of one system apart by address", () => {
+		const modules = ["7E2", "7E3"].map((requestId) => buildModuleResult({ requestId, system: "hybrid" }));
+
+		const { text } = buildModuleScanDocument(buildModuleScan({ reading: buildModuleReading({ modules }) }), VEHICLE);
+
+		expect(text).toContain("Hybrid 7E2\n  Read, no codes\nHybrid 7E3\n");
+	});
+
 	it("says that a cancelled scan is partial", () => {
 		const { text } = buildModuleScanDocument({ ...SCAN, status: "cancelled" }, VEHICLE);
 

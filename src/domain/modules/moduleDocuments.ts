@@ -65,8 +65,13 @@ function listSummaryLines({ status, reading }: ModuleScan): string[] {
 }
 
 function formatEntry(entry: ModuleEntry): string[] {
-	const { system, module, requestIds, codes } = entry;
-	const heading = joinSummary([getEntryTitle(entry), system && module && formatAddresses(requestIds), module?.name]);
+	const { system, isSystemShared, module, requestIds, codes } = entry;
+	const isAddressInTitle = system === null || isSystemShared;
+	const heading = joinSummary([
+		getEntryTitle(entry),
+		module && !isAddressInTitle && formatAddresses(requestIds),
+		module?.name,
+	]);
 	return [heading, ...[describeOutcome(entry), ...codes.map(formatCodeLine)].map((line) => `  ${line}`)];
 }
 

@@ -16,6 +16,8 @@ const OPTIONAL_SYSTEMS: (ModuleSystem | null)[] = ["hybrid", "transmission"];
 export interface ModuleEntry {
 	key: string;
 	system: ModuleSystem | null;
+	/** True when the system has further modules, so that only the address tells them apart. */
+	isSystemShared: boolean;
 	outcome: ModuleOutcome;
 	/** Failing codes first. */
 	codes: ModuleCode[];
@@ -30,7 +32,8 @@ export function listModuleEntries(reading: ModuleReading): ModuleEntry[] {
 		reading.modules.filter((module) => module.system === system).map(buildModuleEntry);
 	const systemEntries = MODULE_SYSTEMS.flatMap((system) => {
 		const entries = listEntries(system);
-		return entries.length > 0 ? entries : [buildMissingEntry(reading, system)];
+		if (entries.length === 0) return [buildMissingEntry(reading, system)];
+		return entries.map((entry) => ({ ...entry, isSystemShared: entries.length > 1 }));
 	});
 	return [...systemEntries, ...listEntries(null)];
 }
@@ -38,7 +41,7 @@ export function listModuleEntries(reading: ModuleReading): ModuleEntry[] {
 export function buildModuleEntry(module: ModuleResult): ModuleEntry {
 	const { requestId, system, outcome } = module;
 	const codes = MODULE_CODE_STATUSES.flatMap((status) => module.codes.filter((code) => code.status === status));
-	return { key: requestId, system, outcome, codes, module, requestIds: [requestId] };
+	return { key: requestId, system, isSystemShared: false, outcome, codes, module, requestIds: [requestId] };
 }
 
 /** Splits the entries into those with codes (failing ones first), those not read, and those without codes. */
@@ -70,6 +73,7 @@ function buildMissingEntry(reading: ModuleReading, system: ModuleSystem): Module
 	const outcome = getMissingOutcome(reading, system, probeOutcomes);
 	return {
 		key: system,
+		isSystemShared: false,
 		system,
 		outcome,
 		codes: [],

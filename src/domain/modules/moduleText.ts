@@ -36,8 +36,9 @@ export function describeFailureType({ failureType }: ModuleCode): string | undef
 	return key && t(`modules.failureType.${key}`);
 }
 
-export function getEntryTitle({ system, requestIds }: ModuleEntry): string {
-	return system ? t(`modules.system.${system}`) : t("modules.unidentified", { address: requestIds.join() });
+export function getEntryTitle({ system, isSystemShared, requestIds }: ModuleEntry): string {
+	const title = system ? t(`modules.system.${system}`) : t("modules.unidentified");
+	return system && !isSystemShared ? title : `${title} ${requestIds.join()}`;
 }
 
 /** One line, such as "Read, no codes". */

@@ -9,8 +9,8 @@ export const modules = {
 	mapLabel: "The car from above, with its seven systems",
 	addresses_one: "Address {{addresses}}",
 	addresses_other: "Addresses {{addresses}}",
-	unidentified: "Unidentified module {{address}}",
-	readOnlyNote: "Telltale only reads these modules. It never clears, codes or unlocks them.",
+	unidentified: "Unidentified module",
+	readOnlyNote: "Telltale only reads these modules. It never clears, changes or unlocks them.",
 	system: {
 		abs: "ABS and stability",
 		srs: "Airbag",
@@ -121,7 +121,7 @@ export const modules = {
 	stop: {
 		vehicleMoving: {
 			title: "Stop the vehicle to continue",
-			message: "The car was moving. Modules are read only while it stands still, so park safely with the ignition on.",
+			message: "The car was moving. Park safely and leave the ignition on to read its modules.",
 		},
 		speedUnknown: {
 			title: "Can't tell if the car is stopped",

@@ -12,7 +12,8 @@ async function searchAddresses(responses) {
 	const recorder = createReadingRecorder(buildModuleReading({ modules: [], search }));
 	const requestModule = async (request, { requestId, responseFilter }) =>
 		parseElmResponse(request, responses[`${requestId} ${responseFilter.kind} ${request}`] ?? "NO DATA", "6");
-	const discovery = createModuleDiscovery(requestModule, getMakeTable("Suzuki"), recorder);
+	const plan = { table: getMakeTable("Suzuki"), engineResponseId: "7E8" };
+	const discovery = createModuleDiscovery(requestModule, plan, recorder);
 	for (const requestId of REQUEST_IDS) await discovery.searchAddress(requestId);
 	recorder.commitSearchedIds();
 	return recorder.getReading();
@@ -24,6 +25,12 @@ it.each(["728027E00", "728037F3E12", "728037F3E78"])("finds a module that answer
 	expect(modules).toMatchObject([{ requestId: "720", responseId: "728", system: null }]);
 });
 
+it("does not take another ID's response as confirmation", async () => {
+	const { modules } = await searchAddresses({ "720 range 3E00": "728027E00", "720 exact 3E00": "7E9027E00" });
+
+	expect(modules).toEqual([]);
+});
+
 it("attributes a late response to the previous address", async () => {
 	const { modules } = await searchAddresses({ "721 range 3E00": "728027E00", "720 exact 3E00": "728027E00" });
 
@@ -32,6 +39,7 @@ it("attributes a late response to the previous address", async () => {
 
 it.each([
 	["normal traffic", "7700512345678AB0000"],
+	["the engine ECU's response", "7E8027E00"],
 	["a gateway's NRC 25", "728037F3E25"],
 ])("counts %s as no module", async (_, line) => {
 	const reading = await searchAddresses({ "720 range 3E00": line });

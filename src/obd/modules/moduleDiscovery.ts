@@ -1,11 +1,12 @@
 import type { ModuleAddress } from "@/domain/modules/moduleScan";
 import { FAMILY_BY_PROTOCOL } from "../frames/protocolFamily";
 import { buildModuleTarget, buildSearchTarget, isExtendedId } from "./canIds";
-import type { MakeTable, TableAddress } from "./makeTables";
+import type { TableAddress } from "./makeTables";
 import { identifyModule } from "./moduleName";
 import { probeTableAddress, probeTarget } from "./moduleProbe";
 import { type RequestModule, readModule } from "./moduleReader";
 import type { ReadingRecorder } from "./readingRecorder";
+import type { ScanPlan } from "./scanPlan";
 import { ScanStoppedError } from "./scanStop";
 
 const CONFIRMATION_WAIT_MS = 400;
@@ -18,7 +19,7 @@ export interface ModuleDiscovery {
 
 export function createModuleDiscovery(
 	requestModule: RequestModule,
-	table: MakeTable,
+	{ table, engineResponseId }: Pick<ScanPlan, "table" | "engineResponseId">,
 	recorder: ReadingRecorder,
 ): ModuleDiscovery {
 	const usesExtendedIds = FAMILY_BY_PROTOCOL[recorder.getReading().protocol] === "can29";
@@ -60,8 +61,9 @@ export function createModuleDiscovery(
 			return !table.addresses.some((address) => address.requestId === requestId);
 		}
 		if (result.outcome !== "found") return result.outcome === "noReply";
-		for (const responseId of result.responseIds) await confirmResponse(responseId);
-		return result.responseIds.some(recorder.isIdInUse);
+		const responseIds = result.responseIds.filter((responseId) => responseId !== engineResponseId);
+		for (const responseId of responseIds) await confirmResponse(responseId);
+		return responseIds.length === 0 || responseIds.some(recorder.isIdInUse);
 	}
 
 	return {

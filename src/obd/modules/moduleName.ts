@@ -31,7 +31,8 @@ export async function identifyModule(
 	let firstName: string | null = null;
 	for (const request of nameRequests) {
 		const { messages } = await requestModule(request, buildModuleTarget(address));
-		const nameBytes = messages[0]?.bytes.slice(NAME_HEADER_LENGTH, NAME_HEADER_LENGTH + MAX_NAME_LENGTH) ?? [];
+		const message = messages.find((candidate) => candidate.address === address.responseId);
+		const nameBytes = message?.bytes.slice(NAME_HEADER_LENGTH, NAME_HEADER_LENGTH + MAX_NAME_LENGTH) ?? [];
 		const name = String.fromCharCode(...nameBytes)
 			.replace(/[^!-~]+/g, " ")
 			.trim();

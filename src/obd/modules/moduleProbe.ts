@@ -21,9 +21,9 @@ export async function probeTarget(
 	request = TESTER_PRESENT_REQUEST,
 ): Promise<ProbeResult> {
 	const response = await requestModule(request, target);
-	const result = classifyProbeResponse(response);
+	const result = classifyProbeResponse(response, target);
 	if (result.outcome === "found" || response.error === "noData") return result;
-	return classifyProbeResponse(await requestModule(request, target));
+	return classifyProbeResponse(await requestModule(request, target), target);
 }
 
 export async function probeTableAddress(requestModule: RequestModule, address: ModuleAddress): Promise<ProbeResult> {
@@ -32,11 +32,15 @@ export async function probeTableAddress(requestModule: RequestModule, address: M
 	return result.outcome === "noReply" ? probeTarget(requestModule, target, BARE_TESTER_PRESENT_REQUEST) : result;
 }
 
-function classifyProbeResponse(response: ElmResponse): ProbeResult {
+function classifyProbeResponse(response: ElmResponse, { responseFilter }: ModuleTarget): ProbeResult {
 	const { messages, negativeResponses, incompleteAddresses, isPending, error } = response;
 	const refusals = negativeResponses.filter(({ code }) => code !== NRC.noResponseFromSubnet);
-	const responseIds = [...messages, ...refusals].map(({ address }) => address);
-	if (isPending) responseIds.push(...incompleteAddresses);
+	const addresses = [...messages, ...refusals].map(({ address }) => address);
+	if (isPending) addresses.push(...incompleteAddresses);
+	// Some clones acknowledge a filter and then ignore it.
+	const responseIds = addresses.filter(
+		(address) => responseFilter.kind === "range" || address === responseFilter.responseId,
+	);
 
 	if (responseIds.length > 0) return { outcome: "found", responseIds };
 	if (error === "unknownCommand") return { outcome: "adapterUnsupported" };

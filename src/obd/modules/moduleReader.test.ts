@@ -31,6 +31,12 @@ it("repeats the request with the longest wait when only response pending arrives
 	expect(commands.slice(-3)).toEqual(["190209", "ATSTFF", "190209"]);
 });
 
+it("tries no other service after a truncated response and then silence", async () => {
+	const { result } = await readScriptedModule({ 190209: ["7D9055902FF4035", "NO DATA"], "1800FF00": "7D9025800" });
+
+	expect(result.outcome).toBe("incomplete");
+});
+
 it("starts with the request that worked before", async () => {
 	const { requests } = await readScriptedModule({ "1800FF00": "7D9025800" }, { readRequest: "1800FF00" });
 

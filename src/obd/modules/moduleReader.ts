@@ -81,7 +81,9 @@ async function requestCodes(
 
 	let attempt = await attemptRead();
 	for (let retryCount = 0; retryCount < getMaxRetryCount(attempt); retryCount++) {
-		attempt = await attemptRead(RETRY_WAIT_MS);
+		const retry = await attemptRead(RETRY_WAIT_MS);
+		// Silence must not replace a truncated response, or another service's empty list could stand in for it.
+		if (retry.outcome !== "noReply") attempt = retry;
 	}
 	return attempt;
 }

@@ -85,7 +85,7 @@ function createGuardedRequest(channel: ElmChannel, speedGuard: SpeedGuard, recor
 
 function listAddressTasks(requestModule: RequestModule, plan: ScanPlan, recorder: ReadingRecorder): AddressTask[] {
 	const { table, rememberedModules, tableAddresses, search } = plan;
-	const discovery = createModuleDiscovery(requestModule, table, recorder);
+	const discovery = createModuleDiscovery(requestModule, plan, recorder);
 	const searchRequestIds = search.state === "partial" ? search.remainingRequestIds : [];
 	return [
 		...rememberedModules.map((module) => ({

@@ -5,7 +5,7 @@ import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import { GM_MAKES, listMakesByVinPattern, OPEL_MAKES, PSA_MAKES } from "@/domain/vehicle/vinMake";
 import { isPermittedRequestId } from "../elm327/allowlist";
 import { FAMILY_BY_PROTOCOL } from "../frames/protocolFamily";
-import { EXTENDED_REQUEST_IDS, findEngineRequestId, STANDARD_REQUEST_IDS } from "./canIds";
+import { EXTENDED_REQUEST_IDS, findEngineRequestId, getDefaultResponseId, STANDARD_REQUEST_IDS } from "./canIds";
 import { getMakeTable, MAKE_TABLES, type MakeTable, type TableAddress } from "./makeTables";
 
 /** IDs in the diagnostic range that carry normal traffic on some makes. */
@@ -26,6 +26,8 @@ export interface ScanPlanOptions {
 export interface ScanPlan {
 	make: string;
 	table: MakeTable;
+	/** The engine ECU is not listed as a module, even if it responds to another request ID. */
+	engineResponseId: string | undefined;
 	rememberedModules: ModuleIdentity[];
 	tableAddresses: TableAddress[];
 	/** "partial" lists the addresses that this scan is to search. */
@@ -42,7 +44,12 @@ export function resolveMake(savedMake: string, vinPattern: string | null): strin
 export function buildScanPlan(profile: VehicleProfile, { savedMake, knownModules, mode }: ScanPlanOptions): ScanPlan {
 	const make = resolveMake(savedMake, profile.vinPattern);
 	const table = getMakeTable(make);
-	const isAllowed = createRequestIdFilter(profile, savedMake);
+	const engineRequestId = findEngineRequestId(profile);
+	const excludedPatterns = listExcludedPatterns(savedMake, profile.vinPattern);
+	const isAllowed = (requestId: string): boolean =>
+		isPermittedRequestId(requestId) &&
+		requestId !== engineRequestId &&
+		!excludedPatterns.some((pattern) => pattern.test(requestId));
 	const known = knownModules?.make === make ? knownModules : null;
 	const planSearch = (requestIds: string[]): BusSearch => ({
 		state: "partial",
@@ -63,23 +70,19 @@ export function buildScanPlan(profile: VehicleProfile, { savedMake, knownModules
 	return {
 		make,
 		table,
+		engineResponseId: engineRequestId && getDefaultResponseId(engineRequestId),
 		rememberedModules: known?.modules.filter(({ requestId }) => isAllowed(requestId)) ?? [],
 		tableAddresses: search.state === "skipped" ? [] : table.addresses.filter(({ requestId }) => isAllowed(requestId)),
 		search,
 	};
 }
 
-function createRequestIdFilter(profile: VehicleProfile, savedMake: string): (requestId: string) => boolean {
-	const possibleMakes = [normalizeMake(savedMake), ...listMakesByVinPattern(profile.vinPattern)];
+function listExcludedPatterns(savedMake: string, vinPattern: string | null): RegExp[] {
+	const possibleMakes = [normalizeMake(savedMake), ...listMakesByVinPattern(vinPattern)];
 	// `normalizeMake` keeps the typed case of a make that the vehicle form does not suggest.
 	const isPossible = (make: string): boolean =>
 		possibleMakes.some((other) => other.toLowerCase() === make.toLowerCase());
-	const exclusions = EXCLUSIONS.filter(({ makes }) => makes.some(isPossible));
-	const engineRequestId = findEngineRequestId(profile);
-	return (requestId) =>
-		isPermittedRequestId(requestId) &&
-		requestId !== engineRequestId &&
-		!exclusions.some(({ requestIdPattern }) => requestIdPattern.test(requestId));
+	return EXCLUSIONS.filter(({ makes }) => makes.some(isPossible)).map(({ requestIdPattern }) => requestIdPattern);
 }
 
 /**
