@@ -112,6 +112,15 @@ describe("size limit", () => {
 		expect(lines[0].sequenceNumber).toBe(LINES_PER_BATCH);
 	});
 
+	it("drops nothing for the traffic of a deleted vehicle", () => {
+		const { context, vehicle, emitLine, listTexts } = createTestLog({ seed: seedFullLog });
+		context.vehicleStore.deleteVehicle(vehicle);
+
+		emitLine("010C");
+
+		expect(listTexts().length).toBe(MAX_LOG_LINE_COUNT);
+	});
+
 	it("reads no batch at launch", () => {
 		const { services, keyValueStore } = createTestContext({ seed: seedFullLog });
 		const getSpy = jest.spyOn(keyValueStore, "getString");

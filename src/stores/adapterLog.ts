@@ -59,7 +59,7 @@ export function createAdapterLog(context: CoreContext): AdapterLog {
 	}
 
 	function flushLog(): void {
-		if (unsavedBatch && listVehicleIds().includes(unsavedBatch.vehicleId)) saveBatch(unsavedBatch);
+		if (unsavedBatch) saveBatch(unsavedBatch);
 		discardUnsavedBatch();
 	}
 
@@ -75,8 +75,10 @@ export function createAdapterLog(context: CoreContext): AdapterLog {
 	}
 
 	function appendLine({ direction, text }: TrafficLine): void {
+		if (!settingsStore.getState().isLogEnabled) return;
 		const vehicleId = vehicleAccess.getActiveVehicleId();
-		if (!settingsStore.getState().isLogEnabled || !listVehicleIds().includes(vehicleId)) return;
+		// Storage discards a deleted vehicle's lines, so they must not use up sequence numbers and evict other lines.
+		if (!listVehicleIds().includes(vehicleId)) return;
 
 		const sequenceNumber = takeSequenceNumber();
 		if (sequenceNumber >= MAX_LOG_LINE_COUNT && sequenceNumber % LINES_PER_BATCH === 0) {

@@ -1,28 +1,24 @@
 import CirclePause from "lucide-react-native/icons/circle-pause";
-import Copy from "lucide-react-native/icons/copy";
-import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useEffect } from "react";
 import { AdapterStatus } from "@/components/adapter/AdapterStatus";
-import { useSharing } from "@/components/sharing/useSharing";
 import { Banner } from "@/components/ui/Banner";
-import { Button, ButtonGroup } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Flex";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenFrame, useScreenPadding } from "@/components/ui/ScreenFrame";
 import { ScreenTitle } from "@/components/ui/ScreenTitle";
 import { mergeLogBatches } from "@/domain/adapterLog/logBatch";
-import { describeLineCount, formatClipboardText, getLogBaseName, streamLogText } from "@/domain/adapterLog/logText";
+import { describeLineCount } from "@/domain/adapterLog/logText";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
 import { useAppContext, useSettings, useStorageQuery } from "@/stores/hooks";
 import { ClearLogButton } from "./components/ClearLogButton";
 import { EmptyLog } from "./components/EmptyLog";
+import { ExportButtons } from "./components/ExportButtons";
 import { LogList } from "./components/LogList";
 
 export function AdapterLogScreen(): ReactNode {
 	const { adapterLog, settingsStore } = useAppContext();
 	const { isLogEnabled } = useSettings();
-	const { copyText, shareTextFile } = useSharing();
 	const padding = useScreenPadding({ isAtBottomEdge: false });
 	const batches = useStorageQuery((storage) => storage.logBatches.listAll());
 	useEffect(() => adapterLog.flushLog(), [adapterLog]);
@@ -30,10 +26,6 @@ export function AdapterLogScreen(): ReactNode {
 
 	function enableLog(): void {
 		settingsStore.updateSettings({ isLogEnabled: true });
-	}
-
-	function exportLog(): void {
-		void shareTextFile({ baseName: getLogBaseName(new Date()), extension: "txt", chunks: streamLogText(lines) });
 	}
 
 	if (lines.length === 0) {
@@ -48,17 +40,7 @@ export function AdapterLogScreen(): ReactNode {
 		<ScreenFrame
 			headerCenter={<AdapterStatus />}
 			headerRight={<ClearLogButton lineCount={lines.length} />}
-			footer={
-				<ButtonGroup>
-					<Button
-						variant="secondary"
-						icon={Copy}
-						label={t("common.copy")}
-						onPress={() => copyText(formatClipboardText(lines))}
-					/>
-					<Button icon={Share} label={t("adapterLog.export")} onPress={exportLog} />
-				</ButtonGroup>
-			}
+			footer={<ExportButtons lines={lines} />}
 		>
 			<Column flex={1} style={padding}>
 				<ScreenTitle

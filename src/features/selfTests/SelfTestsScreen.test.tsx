@@ -72,3 +72,11 @@ it("explains why a car without CAN has no results", async () => {
 
 	expect(await screen.findByText(/need the CAN connection/)).toBeOnTheScreen();
 });
+
+it("says beside counted misfires that a flashing light means stop", async () => {
+	await renderApp({ scenario: "misfire", seed: createScanSeed({ records: buildMisfireRecords([3]) }) });
+
+	await openSelfTests();
+
+	expect(screen.getByText("A flashing or red light means stop.")).toBeOnTheScreen();
+});

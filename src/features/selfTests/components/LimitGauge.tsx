@@ -29,14 +29,14 @@ export function LimitGauge({ measurement, tone }: { measurement: Measurement; to
 			<View style={styles.track}>
 				<View style={[styles.allowedRange, { left: `${startPercent}%`, right: `${100 - endPercent}%` }]} />
 			</View>
-			{minimum !== null && <View style={[styles.limit, { left: `${startPercent}%` }]} />}
-			{maximum !== null && <View style={[styles.limit, { left: `${endPercent}%` }]} />}
 			<View
 				style={[
 					styles.marker,
 					{ left: `${getPercent(value)}%`, backgroundColor: colors[TONE_COLORS[tone].foreground] },
 				]}
 			/>
+			{minimum !== null && <View style={[styles.limit, { left: `${startPercent}%` }]} />}
+			{maximum !== null && <View style={[styles.limit, { left: `${endPercent}%` }]} />}
 		</View>
 	);
 }

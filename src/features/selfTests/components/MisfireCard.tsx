@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
+import { Footnote } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { type EcuMisfires, getWorstPeriod, MISFIRE_PERIODS, type MisfirePeriod } from "@/domain/selfTests/misfires";
@@ -40,7 +41,7 @@ export function MisfireCard({ misfires: { address, cylinders }, hasSeveralEcus }
 			</Row>
 			<View style={styles.bars}>
 				{cylinders.map((cylinder) => (
-					<View key={cylinder.monitorId} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+					<View key={cylinder.monitorId} style={[styles.column, { width: `${Math.floor(100 / columnCount)}%` }]}>
 						<MisfireBar monitorId={cylinder.monitorId} test={cylinder[period]} scaleMaximum={scaleMaximum} />
 					</View>
 				))}
@@ -51,11 +52,13 @@ export function MisfireCard({ misfires: { address, cylinders }, hasSeveralEcus }
 				value={period}
 				onChange={setSelectedPeriod}
 			/>
+			{tests.some(({ value }) => value > 0) && <Footnote>{t("codes.detail.misfireWarning")}</Footnote>}
 		</Card>
 	);
 }
 
 const styles = StyleSheet.create({
 	card: { gap: 14 },
+	column: { paddingHorizontal: 3 },
 	bars: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: 16 },
 });
