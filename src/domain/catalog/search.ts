@@ -7,8 +7,6 @@ import { createQueryParser, normalizeSearchText, type SearchQuery } from "./sear
 /** A written entry, with texts normalised by `normalizeSearchText`. */
 interface SearchDocument {
 	code: string;
-	/** Set for a manufacturer code. */
-	makes?: string[];
 	title: string;
 	/** The title, explanation, symptoms and causes. */
 	details: string;
@@ -23,8 +21,11 @@ const MAX_RESULT_COUNT = 50;
 export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text: string, make: string) => string[] {
 	const { systems, manufacturerEntries, positions, searchVocabulary } = data;
 	const writtenEntries = systems.flatMap((systemData) => systemData.writtenEntries);
-	const rankedEntries = [...sortByFrequency(writtenEntries, searchVocabulary.frequentCodes), ...manufacturerEntries];
-	const allDocuments = rankedEntries.map(buildDocument);
+	const genericDocuments = sortByFrequency(writtenEntries, searchVocabulary.frequentCodes).map(buildDocument);
+	const getDocuments = memoize((make: string) => [
+		...genericDocuments,
+		...manufacturerEntries.filter(({ makes }) => makes.includes(make)).map(buildDocument),
+	]);
 	const searchComposedCodes = createComposedSearch(codeMapping, positions, MAX_RESULT_COUNT);
 	const parseQuery = createQueryParser(searchVocabulary);
 
@@ -49,17 +50,16 @@ export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text
 	}
 
 	return (text, make) => {
-		const documents = allDocuments.filter(({ makes }) => !makes || makes.includes(make));
+		const documents = getDocuments(make);
 		const codePasses = listCodePrefixes(text).flatMap((prefix) => listCodePasses(documents, prefix));
 		const wordPasses = parseQuery(text).flatMap((query) => listWordPasses(documents, query));
 		return collectCodes([...codePasses, ...wordPasses]);
 	};
 }
 
-function buildDocument(entry: WrittenEntry & Pick<SearchDocument, "makes">): SearchDocument {
-	const { code, makes, title, explanation, symptoms, causes } = entry;
+function buildDocument({ code, title, explanation, symptoms, causes }: WrittenEntry): SearchDocument {
 	const details = [title, explanation, symptoms, ...causes.map(({ text }) => text)].join(" ");
-	return { code, makes, title: normalizeSearchText(title), details: normalizeSearchText(details) };
+	return { code, title: normalizeSearchText(title), details: normalizeSearchText(details) };
 }
 
 function createPass(documents: SearchDocument[], isMatch: (document: SearchDocument) => boolean): SearchPass {
