@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { formatClipboardText, streamLogText } from "@/domain/adapterLog/logText";
+import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { buildFailureReport, buildModuleScanDocument } from "@/domain/modules/moduleDocuments";
+import { evaluateReadiness } from "@/domain/readiness/readiness";
+import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
+import { buildUsedCarDocument } from "@/domain/usedCar/usedCarDocument";
 import { createBackup } from "@/storage/backup/createBackup";
 import { createCodeScanStore } from "@/stores/codeScanStore";
 import { createModuleScanStore } from "@/stores/moduleScanStore";
@@ -36,16 +40,20 @@ async function scanVehicle(scenario, fault) {
 	await settleWithFakeTimers(createCodeScanStore(context, "codes").startScan(vehicle.id));
 	const { scan } = await settleWithFakeTimers(createModuleScanStore(context, { mode: "search" }).startScan(vehicle.id));
 	context.adapterLog.flushLog();
-	return { storage: context.storage, keyValueStore, scan, adapterOutput };
+	return { context, keyValueStore, scan, adapterOutput };
 }
 
 /** The app's other exports are pure functions of records that the backup contains. */
-function listExports(storage, scan) {
+function listExports({ storage, catalog, settingsStore }, scan) {
 	const vehicle = storage.vehicles.findLatest(scan.vehicleId);
+	const codeScan = storage.codeScans.findLatest(vehicle.id);
+	const settings = settingsStore.getState();
 	const logLines = listLogLines(storage);
 	return [
 		...Object.values(buildFailureReport(scan, vehicle)),
 		...Object.values(buildModuleScanDocument(scan, vehicle)),
+		...Object.values(buildReadinessDocument(evaluateReadiness(codeScan, vehicle), vehicle, settings)),
+		...Object.values(buildUsedCarDocument(diagnoseScan(codeScan, catalog, vehicle), vehicle, settings)),
 		[...streamLogText(logLines)].join(""),
 		formatClipboardText(logLines),
 		createBackup(storage, new Date()).chunks.join(""),
@@ -89,7 +97,7 @@ describe("acceptance check 9", () => {
 		});
 
 		it("has the VIN request in the saved log", () => {
-			expect(listLogLines(result.storage).map(({ text }) => text)).toContain("0902");
+			expect(listLogLines(result.context.storage).map(({ text }) => text)).toContain("0902");
 		});
 
 		it("keeps the serial part out of all storage", () => {
@@ -101,7 +109,7 @@ describe("acceptance check 9", () => {
 		});
 
 		it("keeps the serial part out of every export", () => {
-			expect(findSerialPieces(listExports(result.storage, result.scan).join("\n"), vin)).toEqual([]);
+			expect(findSerialPieces(listExports(result.context, result.scan).join("\n"), vin)).toEqual([]);
 		});
 	});
 });
