@@ -2,6 +2,7 @@ import type { CatalogData, WrittenEntry } from "./catalogSchema";
 import { listCodePrefixes } from "./codeInput";
 import type { CodeMapping } from "./codeMapping";
 import { createComposedSearch } from "./composedSearch";
+import { memoize } from "./memoize";
 import { createQueryParser, normalizeSearchText, type SearchQuery } from "./searchQuery";
 
 /** A written entry, with texts normalised by `normalizeSearchText`. */
