@@ -1,7 +1,7 @@
 import FileText from "lucide-react-native/icons/file-text";
 import Lock from "lucide-react-native/icons/lock";
 import Warehouse from "lucide-react-native/icons/warehouse";
-import { type ReactNode, useTransition } from "react";
+import { type ReactNode, useState } from "react";
 import { IconTile } from "@/components/ui/Icon";
 import { ItemRow } from "@/components/ui/ItemRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -13,6 +13,12 @@ import type { FakeControls } from "../services/createFakeServices";
 import type { SharedFile } from "../services/fakeFileService";
 import { usePolledValue } from "./usePolledValue";
 
+const LOAD_STATUS_TEXT = {
+	idle: "Adds four cars with months of history.",
+	loading: "Scanning the simulated cars…",
+	failed: "Couldn't load. Check that storage isn't full.",
+};
+
 interface AppTabProps {
 	services: Services;
 	controls: FakeControls;
@@ -21,12 +27,13 @@ interface AppTabProps {
 }
 
 export function AppTab({ services, controls, onRestartApp, onOpenFile }: AppTabProps): ReactNode {
-	const [isLoading, startLoading] = useTransition();
+	const [loadStatus, setLoadStatus] = useState<keyof typeof LOAD_STATUS_TEXT>("idle");
+	const isLoading = loadStatus === "loading";
 	const lastSharedFile = usePolledValue(() => controls.getSharedFiles().at(-1));
 
-	async function restartWithSampleGarage(): Promise<void> {
-		await loadSampleGarage(services.keyValueStore);
-		onRestartApp();
+	function restartWithSampleGarage(): void {
+		setLoadStatus("loading");
+		loadSampleGarage(services.keyValueStore).then(onRestartApp, () => setLoadStatus("failed"));
 	}
 
 	function restartLocked(): void {
@@ -41,9 +48,9 @@ export function AppTab({ services, controls, onRestartApp, onOpenFile }: AppTabP
 					<ItemRow
 						leading={<IconTile icon={Warehouse} tone="primary" />}
 						title="Load sample garage"
-						subtitle={isLoading ? "Scanning the simulated cars…" : "Adds cars with months of history. Yours are kept."}
+						subtitle={LOAD_STATUS_TEXT[loadStatus]}
 						trailing={isLoading && <Spinner color="primary" />}
-						onPress={isLoading ? undefined : () => startLoading(restartWithSampleGarage)}
+						onPress={isLoading ? undefined : restartWithSampleGarage}
 					/>
 					<ItemRow
 						leading={<IconTile icon={Lock} tone="primary" />}

@@ -20,7 +20,7 @@ export interface PhoneFault {
 
 const PHONE_FAULTS: PhoneFault[] = [
 	{
-		title: "Bluetooth permission denied",
+		title: "Bluetooth access denied",
 		icon: ShieldOff,
 		setActive: (controls, isActive) => controls.setBluetoothPermission(!isActive),
 	},
