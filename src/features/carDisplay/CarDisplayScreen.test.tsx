@@ -18,7 +18,7 @@ async function openCarDisplay(options) {
 it("previews the rows of the last scanned vehicle", async () => {
 	await openCarDisplay({ scenario: "misfire", seed: seedTwoVehicles });
 
-	expect(await screen.findByText("1 code · 1 Fix Soon")).toBeOnTheScreen();
+	expect(await screen.findByText(/^Book it in this week/)).toBeOnTheScreen();
 });
 
 it("sends the selected vehicle to the car", async () => {
