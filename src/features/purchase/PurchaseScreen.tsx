@@ -3,16 +3,24 @@ import Engine from "lucide-react-native/icons/engine";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Wrench from "lucide-react-native/icons/wrench";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { UrgencyBadge } from "@/components/codes/UrgencyBadge";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Column, Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/Icon";
-import { ItemRow } from "@/components/ui/ItemRow";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { StandaloneScreen } from "@/components/ui/StandaloneScreen";
+import { Text } from "@/components/ui/Text";
 import { VehicleIllustration } from "@/components/vehicle/VehicleIllustration";
 import { t } from "@/i18n";
 import { useAppContext } from "@/stores/hooks";
+
+const BENEFITS = [
+	{ name: "codes", icon: Engine },
+	{ name: "fixCheck", icon: Wrench },
+	{ name: "offline", icon: ShieldCheck },
+] as const;
 
 type PurchaseProblem = "storeUnreachable" | "notOwned";
 type StoreAction = "purchase" | "restore";
@@ -64,17 +72,34 @@ export function PurchaseScreen({ initialProblem, onUnlock }: PurchaseScreenProps
 				</>
 			}
 		>
-			<EmptyState
-				illustration={<VehicleIllustration paintColor="blue" />}
-				title={t("purchase.title")}
-				message={t("purchase.message")}
-			>
-				<RowGroup>
-					<ItemRow leading={<IconTile icon={Engine} tone="primary" />} title={t("purchase.benefits.codes")} />
-					<ItemRow leading={<IconTile icon={Wrench} tone="primary" />} title={t("purchase.benefits.fixCheck")} />
-					<ItemRow leading={<IconTile icon={ShieldCheck} tone="primary" />} title={t("purchase.benefits.offline")} />
-				</RowGroup>
+			<EmptyState illustration={<RatedVehicle />} title={t("purchase.title")} message={t("purchase.message")}>
+				<Column style={styles.benefits}>
+					{BENEFITS.map(({ name, icon }) => (
+						<Row key={name}>
+							<IconTile icon={icon} tone="primary" />
+							<Text>{t(`purchase.benefits.${name}`)}</Text>
+						</Row>
+					))}
+				</Column>
 			</EmptyState>
 		</StandaloneScreen>
 	);
 }
+
+function RatedVehicle(): ReactNode {
+	return (
+		<Column aria-hidden gap={6} style={styles.illustration}>
+			<VehicleIllustration paintColor="blue" />
+			<Row wrap gap={6} justify="center">
+				<UrgencyBadge urgency="fixNow" />
+				<UrgencyBadge urgency="fixSoon" />
+				<UrgencyBadge urgency="monitor" />
+			</Row>
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({
+	illustration: { alignSelf: "stretch" },
+	benefits: { alignSelf: "center", maxWidth: "100%", paddingHorizontal: 12 },
+});
