@@ -43,6 +43,8 @@ export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: R
 
 	return (
 		<Screen
+			// Each scan remounts the scroll view at the top, where its verdict is.
+			key={scan.id}
 			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(scan.startedAt, currentDate)])}
 			title={t("readiness.title")}
 			headerCenter={<AdapterStatusButton />}

@@ -26,10 +26,10 @@ interface ReadinessRingProps {
 export function ReadinessRing({ readiness: { verdict, monitors }, label }: ReadinessRingProps): ReactNode {
 	if (monitors === null || verdict.kind === "fail" || verdict.kind === "unknown") {
 		const { tone, icon } = READINESS_APPEARANCE[verdict.kind];
-		const { foreground, background } = TONE_COLORS[tone];
+		const { foreground } = TONE_COLORS[tone];
 		return (
 			<View aria-hidden style={styles.ring}>
-				<RingSegments segmentColors={SPARK_MONITORS.map(() => background)} />
+				<RingSegments segmentColors={SPARK_MONITORS.map(() => foreground)} />
 				<Icon icon={icon} color={foreground} size={44} />
 			</View>
 		);

@@ -40,6 +40,8 @@ export function UsedCarResult({ vehicle, scan }: { vehicle: Vehicle; scan: CodeS
 
 	return (
 		<Screen
+			// Each scan remounts the scroll view at the top, where its verdict is.
+			key={scan.id}
 			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(scan.startedAt, currentDate)])}
 			title={t("usedCar.title")}
 			headerCenter={<AdapterStatusButton />}
