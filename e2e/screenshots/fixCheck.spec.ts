@@ -139,7 +139,7 @@ test("an unanswered clear, and a fault that is set again at once", async ({ app 
 	await app.pressButton("Try again");
 	await app.getText("Clear codes?").waitFor();
 	await app.pressButton("Clear codes");
-	await app.getText("Cleared, but back").waitFor();
+	await app.getText("Fault returned").waitFor();
 	await app.saveScreenshot("clear-fault-returned");
 });
 

@@ -78,7 +78,7 @@ export const clear = {
 				"That is normal: no tool can erase them. The car does it by itself once you drive and its own test passes.",
 		},
 		faultReturned: {
-			title: "Cleared, but back",
+			title: "Fault returned",
 			summary: "The car still reports a fault",
 			message: "It accepted the clear, then reported a fault at the next read. It needs a repair, not another clear.",
 		},
