@@ -50,14 +50,15 @@ describe("sensor selection", () => {
 
 describe("polling", () => {
 	it.each([
-		["closed", (liveData) => liveData.closeLiveData()],
-		["paused", (liveData) => liveData.setPaused(true)],
+		["closed", ({ liveData }) => liveData.closeLiveData()],
+		["paused", ({ liveData }) => liveData.setPaused(true)],
+		["its vehicle is deleted", ({ context, vehicle }) => context.vehicleStore.deleteVehicle(vehicle)],
 	])("sends nothing once %s", async (_, stopPolling) => {
-		const { liveData, simulator } = await openTestLiveData();
+		const testContext = await openTestLiveData();
 		const onCommand = jest.fn();
-		simulator.onCommand(onCommand);
+		testContext.simulator.onCommand(onCommand);
 
-		stopPolling(liveData);
+		stopPolling(testContext);
 		await jest.advanceTimersByTimeAsync(10_000);
 
 		expect(onCommand).not.toHaveBeenCalled();
@@ -96,6 +97,15 @@ describe("a lost connection", () => {
 
 		expect(attemptSeconds).toEqual([3, 6, 9, 12, 15]);
 		expect(liveData.getState().stream.phase).toBe("disconnected");
+	});
+
+	it("is attributed to the car when the ignition goes off", async () => {
+		const { liveData, simulator } = await openTestLiveData();
+
+		simulator.injectFault({ kind: "ignitionOff" });
+		await jest.advanceTimersByTimeAsync(2000);
+
+		expect(liveData.getState().stream).toMatchObject({ phase: "reconnecting", failure: "vehicleNotResponding" });
 	});
 
 	it("stays reported during a manual retry", async () => {

@@ -39,10 +39,10 @@ export async function streamSensors(
 		onStatus({ phase: "streaming" });
 	}
 
-	// An attempt succeeds only once a value arrives, so a link that connects and then fails is not retried endlessly.
+	// An attempt succeeds only once samples arrive, so a link that connects and then fails is not retried endlessly.
 	const handleSamples: PollOptions["onSamples"] = (samples, conditions) => {
 		throwIfAborted(signal);
-		if (attemptNumber > 0 && samples.some(({ value }) => value !== null)) {
+		if (attemptNumber > 0) {
 			attemptNumber = 0;
 			onStatus({ phase: "streaming" });
 		}

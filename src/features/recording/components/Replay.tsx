@@ -49,6 +49,10 @@ export function Replay({ recording }: { recording: Recording }): ReactNode {
 	return <LoadedReplay recording={recording} sensors={state.sensors} />;
 }
 
+function pickSensors(sensors: RecordedSensor[], pids: string[]): RecordedSensor[] {
+	return pids.flatMap((pid) => sensors.filter((sensor) => sensor.pid === pid));
+}
+
 function buildLine(sensor: RecordedSensor, range: TimeRange, cursorMs: number): SensorDisplay & ChartLine {
 	const series = selectLevel(sensor.pyramid, range);
 	const dotValue = findValueAt(sensor.pyramid.samples, cursorMs);
@@ -64,8 +68,8 @@ function LoadedReplay({ recording, sensors }: { recording: Recording; sensors: R
 	const tileRange = useDeferredValue(range);
 	const tileCursorMs = useDeferredValue(cursorMs);
 
-	const orderedSensors = pids.flatMap((pid) => sensors.filter((sensor) => sensor.pid === pid));
-	const lines = orderedSensors.slice(0, CHARTED_SENSOR_COUNT).map((sensor) => buildLine(sensor, range, cursorMs));
+	const chartedSensors = pickSensors(sensors, pids.slice(0, CHARTED_SENSOR_COUNT));
+	const lines = chartedSensors.map((sensor) => buildLine(sensor, range, cursorMs));
 	const formatTime = getSpanMs(range) < MAX_PRECISE_SPAN_MS ? formatPreciseElapsedTime : formatElapsedTime;
 
 	return (
@@ -84,14 +88,27 @@ function LoadedReplay({ recording, sensors }: { recording: Recording; sensors: R
 				<ViewportControls {...viewport} />
 			</Card>
 			<MarkerChips markerTimesMs={markerTimesMs} cursorMs={cursorMs} onSelect={viewport.showTime} />
-			<SensorTileGrid
-				tiles={orderedSensors.slice(CHARTED_SENSOR_COUNT)}
-				renderContent={(sensor) => (
-					<SensorTileContent {...buildLine(sensor, tileRange, tileCursorMs)} range={tileRange} />
-				)}
-				onPressTile={(pid) => setPids(moveToChart(pids, pid))}
-			/>
+			<ReplayTiles sensors={sensors} pids={pids} range={tileRange} cursorMs={tileCursorMs} onChangeOrder={setPids} />
 			<Footnote>{t("recordings.hint")}</Footnote>
 		</>
+	);
+}
+
+interface ReplayTilesProps {
+	sensors: RecordedSensor[];
+	/** In display order, including the charted sensors. */
+	pids: string[];
+	range: TimeRange;
+	cursorMs: number;
+	onChangeOrder(pids: string[]): void;
+}
+
+function ReplayTiles({ sensors, pids, range, cursorMs, onChangeOrder }: ReplayTilesProps): ReactNode {
+	return (
+		<SensorTileGrid
+			tiles={pickSensors(sensors, pids.slice(CHARTED_SENSOR_COUNT))}
+			renderContent={(sensor) => <SensorTileContent {...buildLine(sensor, range, cursorMs)} range={range} />}
+			onPressTile={(pid) => onChangeOrder(moveToChart(pids, pid))}
+		/>
 	);
 }
