@@ -133,10 +133,7 @@ export function createLiveData(context: CoreContext): LiveData {
 
 	vehicleStore.subscribe(({ vehicles }) => {
 		const state = store.getState();
-		if (state.phase !== "open" || vehicles.some(({ id }) => id === state.vehicleId)) return;
-		// Clearing all data reports the vehicle's removal before the recording's, and closing would save the recording.
-		recorder.resetRecorder();
-		closeLiveData();
+		if (state.phase === "open" && !vehicles.some(({ id }) => id === state.vehicleId)) closeLiveData();
 	});
 
 	return {

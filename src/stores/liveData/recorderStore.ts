@@ -46,7 +46,7 @@ export function createRecorderStore({ storage, services }: CoreContext): Recorde
 	const saveProgress = (): void => saveRecording("interrupted");
 	const resetRecorder = (): void => closeWriter({ phase: "idle", recording: null });
 
-	// Deleting the recording, its vehicle or all data ends the recording, because another save would recreate it.
+	// A deleted recording must be neither saved again nor offered for replay.
 	storage.onChange(() => {
 		const { recording } = store.getState();
 		if (recording && !storage.recordings.findById(recording.vehicleId, recording.id)) resetRecorder();
