@@ -1,9 +1,10 @@
 import { test } from "../support/app";
 
-test("settings, help, privacy and licenses", async ({ app }) => {
+test("settings, help, privacy and licenses", async ({ app, page }) => {
 	await app.launchApp({ scenario: "misfire" });
 	await app.openTab("Settings");
 	await app.saveScreenshot("settings");
+	await page.getByRole("switch", { name: "Haptics" }).click();
 	await app.saveFullScreenshot("settings-full");
 
 	await app.pressButton("Help");

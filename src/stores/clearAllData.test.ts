@@ -63,6 +63,15 @@ it("empties the in-memory stores", async () => {
 	expect(liveData.traces.getState().traceByPid).toEqual({});
 });
 
+it("empties the car display", () => {
+	const { context } = createFixture();
+	const expectedState = createTestContext().context.carDisplayStore.getState();
+
+	clearAllData(context);
+
+	expect(context.carDisplayStore.getState()).toEqual(expectedState);
+});
+
 it("disconnects and forgets the adapter", async () => {
 	const fixture = createFixture();
 	const { connectionStore } = fixture.context;

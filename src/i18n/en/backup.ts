@@ -9,7 +9,7 @@ export const backup = {
 	},
 	empty: {
 		title: "Coming from another phone?",
-		message: "Restore a backup file to bring your vehicles and their history here. There is nothing to back up yet.",
+		message: "Restore a backup file to bring your vehicles and their history here.",
 	},
 	item: {
 		vehicles: "Vehicles",
@@ -19,8 +19,8 @@ export const backup = {
 		recordings: "Recordings",
 	},
 	note: {
-		merge: { title: "Restoring only adds", text: "Nothing already on this phone is replaced or deleted." },
-		scope: { title: "Some things stay here", text: "Settings, your adapter and its log aren't in the file." },
+		merge: { title: "Restoring only adds", text: "Nothing here is replaced or deleted." },
+		scope: { title: "Left out of the file", text: "Your settings, adapter and adapter log." },
 		access: { title: "The file has no password", text: "Anyone you give it to can read your scans." },
 	},
 	sizeLimit: "A backup file can be up to {{limitMb}} MB.",
@@ -47,7 +47,7 @@ export const backup = {
 		},
 		shareFailed: {
 			title: "The backup wasn't saved",
-			message: "Your phone may have no free space, or no app that can take the file.",
+			message: "Check that your phone has free space and an app that can take the file, then try again.",
 		},
 	},
 	nothingChanged: "{{reason}} Nothing on this phone has changed.",
@@ -84,7 +84,10 @@ export const backup = {
 	},
 	added: "Added",
 	result: {
-		restored: { title: "Backup restored", message: "Everything that was missing is back. Nothing was replaced." },
+		restored: {
+			title: "Backup restored",
+			message: "Everything in the file is now on this phone. Nothing was replaced.",
+		},
 		nothingMissing: { title: "Nothing to add", message: "Everything in this backup is already on this phone." },
 		storageFull: {
 			title: "Not enough space to finish",
