@@ -16,7 +16,8 @@ interface SearchDocument {
 /** One scan for codes. Its matches rank above those of later passes, which run only if more results are needed. */
 type SearchPass = () => string[];
 
-const MAX_RESULT_COUNT = 50;
+/** A search returns at most this many codes. */
+export const MAX_RESULT_COUNT = 50;
 
 /** Returns a function that lists the best matching codes, including the manufacturer codes of a normalised `make`. */
 export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text: string, make: string) => string[] {
