@@ -16,7 +16,7 @@ test("a search that is cancelled", async ({ app }) => {
 	await app.getText("Checking speed").waitFor();
 	await app.saveScreenshot("modules-stopped-check");
 
-	await app.getText("Searching the car").waitFor();
+	await app.getText("Searching").waitFor();
 	await app.saveScreenshot("modules-searching");
 
 	await app.pressButton("Cancel");

@@ -22,7 +22,7 @@ it("lists modules while the search is still running", async () => {
 	await pressButton("Scan modules");
 	await advanceTime(20_000);
 
-	expect(screen.getByText("Searching the car")).toBeOnTheScreen();
+	expect(screen.getByText("Searching")).toBeOnTheScreen();
 	expect(screen.getByText("ABS and stability")).toBeOnTheScreen();
 });
 

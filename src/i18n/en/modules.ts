@@ -33,14 +33,14 @@ export const modules = {
 	progress: {
 		checkingStopped: "Checking speed",
 		reading: "Reading modules",
-		searching: "Searching the car",
+		searching: "Searching",
 		overline: "Address {{addressNumber}} of {{addressCount}}",
 		keepParked: "Keep the car parked",
 		stoppedStep: "Vehicle stopped",
 		readStep: "Find and read modules",
 		foundCount: "{{count}} found",
 		notStarted: "Scan not started",
-		searchHint: "This takes about a minute. Cancelling keeps what has been read.",
+		searchHint: "About a minute. You can stop and resume.",
 	},
 	summary: {
 		failing_one: "1 code, failing now",
