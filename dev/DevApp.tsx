@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { App } from "@/App";
 import { createDevServices } from "./createDevServices";
 import { DevPanel } from "./panel/DevPanel";
+import { PanelLayer } from "./panel/PanelLayer";
 
 const { services, controls } = createDevServices();
 const hasPanel = globalThis.browserTestOptions === undefined;
@@ -13,15 +13,10 @@ export function DevApp(): ReactNode {
 		<>
 			<App key={launchCount} services={services} />
 			{hasPanel && (
-				// In a browser, an open dialog disables pointer events outside itself and hides all but live regions.
-				<View aria-live="polite" style={styles.panelLayer}>
+				<PanelLayer>
 					<DevPanel services={services} controls={controls} onRestartApp={() => setLaunchCount((count) => count + 1)} />
-				</View>
+				</PanelLayer>
 			)}
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	panelLayer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
-});

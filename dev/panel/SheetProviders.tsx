@@ -9,7 +9,7 @@ import { createSettingsStore } from "@/stores/settingsStore";
 import { THEMES } from "@/theme/tokens";
 import { ThemeProvider } from "@/theme/useTheme";
 
-/** A layer above `App` with the providers that a sheet needs. It reads the app's theme setting when it mounts. */
+/** The providers that a sheet needs outside `App`. It reads the app's theme setting when it mounts. */
 export function SheetProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
 	const [{ theme }] = useState(() =>
 		createSettingsStore(createStorage(services.keyValueStore), services.locale).getState(),
