@@ -1,4 +1,6 @@
+import { SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
 import { getEngineConditions } from "../../dev/simulator/vehicle/engineModel";
+import { buildCodeScan, buildReading } from "../../src/test/builders";
 import { buildRecording, seedRecording } from "../../src/test/recordingBuilders";
 import { test } from "../support/app";
 
@@ -84,4 +86,38 @@ test("replaying", async ({ app }) => {
 
 	await app.pressButton("cut short");
 	await app.saveScreenshot("recording-empty");
+});
+
+test("the sensors of a code, and then a car that has none", async ({ app, page }) => {
+	const reading = buildReading({ stored: ["P0171"] });
+	await app.launchApp({
+		scenario: "misfire",
+		seed: (storage, { id }) => storage.codeScans.save(buildCodeScan({ vehicleId: id, reading })),
+	});
+	await app.pressButton("Daily");
+	await app.pressButton("1 open");
+	await app.pressButton("P0171");
+	await app.saveScreenshot("live-code-detail");
+	await app.pressButton("Watch related sensors");
+	await page.waitForTimeout(5000);
+	await app.saveScreenshot("live-code");
+
+	const ecus = [{ ...SCENARIOS.misfire.ecus[0], supportedPids: [0x01] }];
+	await page.evaluate(
+		(scenario) => {
+			const simulator = globalThis.fakeControls.getActiveSimulator();
+			simulator.unplug();
+			simulator.swapVehicle(scenario);
+			simulator.plugIn();
+		},
+		{ ...SCENARIOS.healthy, ecus },
+	);
+	await app.getText("This may be another car").waitFor();
+	await app.saveScreenshot("live-another-car");
+
+	await app.pressButton("Start again");
+	await app.getText("Which vehicle is this?").waitFor();
+	await app.pressButton("Daily");
+	await app.getText("No live sensors").waitFor();
+	await app.saveScreenshot("live-no-sensors");
 });

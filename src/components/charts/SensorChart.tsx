@@ -11,7 +11,7 @@ import { buildChartGeometry, type ChartLine } from "./chartGeometry";
 import { describeLines } from "./chartSummary";
 import { getSeriesColor } from "./seriesColor";
 
-const PLOT_HEIGHT = 138;
+const PLOT_HEIGHT = 126;
 const AXIS_WIDTH = 28;
 const AXIS_GAP = 2;
 const TIME_LABEL_FRACTIONS = [0, 0.5, 1];

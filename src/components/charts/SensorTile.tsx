@@ -62,5 +62,5 @@ export function SensorTileContent({ series, range, hasEndDot, ...display }: Sens
 }
 
 const styles = StyleSheet.create({
-	tile: { flexGrow: 1, gap: 3, paddingVertical: 12, paddingLeft: 14, paddingRight: 10 },
+	tile: { flexGrow: 1, gap: 2, paddingVertical: 12, paddingLeft: 14, paddingRight: 10 },
 });

@@ -6,7 +6,7 @@ import type { ColorName } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { buildSparklineSegments, type Point, type SensorSeries } from "./chartGeometry";
 
-const HEIGHT = 30;
+const HEIGHT = 26;
 const DOT_RADIUS = 3;
 
 export interface SparklineProps extends SensorSeries {

@@ -84,10 +84,13 @@ export const liveData = {
 		open: "Choose sensors",
 		title: "Sensors",
 		selectedCount: "{{selectedCount}} of {{supportedCount}} selected",
-		subtitle: "The fewer you choose, the faster they update.",
+		subtitle: "Fewer sensors update faster.",
 		search: "Search sensors",
 		limit: "Choose between 1 and {{maxCount}} sensors.",
-		noMatches: { title: "No sensor found", message: "Try another word. Your car may not share this sensor." },
+		noMatches: {
+			title: "No sensor found",
+			message: "Try another word. Only the sensors that your car shares are listed here.",
+		},
 		preset: {
 			overview: "Overview",
 			fuelAndAir: "Fuel and air",
