@@ -24,7 +24,21 @@ describe("findCode", () => {
 		expect(catalog.findCode(code, {})?.baseUrgency).toBe(expectedUrgency);
 	});
 
-	it.each(["P0093", "P0217", "P0524", "P0AA6", "P240E"])("marks %s as safety-critical", (code) => {
+	it.each([
+		["P013B", "P013A"],
+		["P014D", "P014C"],
+		["P0621", "P2500"],
+		["P0703", "P0571"],
+		["P0BBE", "P0BBD"],
+		["U0074", "U0075"],
+		["U0442", "U0401"],
+	])("rates %s like the equivalent fault %s", (code, equivalentCode) => {
+		expect(catalog.findCode(code, {})).toMatchObject({
+			baseUrgency: catalog.findCode(equivalentCode, {})?.baseUrgency,
+		});
+	});
+
+	it.each(["P0093", "P0217", "P0522", "P0524", "P055F", "P0AA6", "P240E"])("marks %s as safety-critical", (code) => {
 		expect(catalog.findCode(code, {})?.isSafetyCritical).toBe(true);
 	});
 });
@@ -67,6 +81,15 @@ describe("composed entries", () => {
 		expect(catalog.findCode("P040C", {})?.firstCheck.text).not.toMatch(/level/);
 	});
 
+	it.each([
+		["U025E", /brake pedal/],
+		["U0134", /turn the wheel/],
+		["U01BA", /parking brake/],
+		["U0137", /Do not tow/],
+	])("checks the affected safety function first for %s", (code, expectedPattern) => {
+		expect(catalog.findCode(code, {})?.firstCheck.text).toMatch(expectedPattern);
+	});
+
 	it("files a sensor's lost communication under the network", () => {
 		expect(catalog.findCode("U060F", {})?.system).toBe("network");
 	});
@@ -79,6 +102,10 @@ describe("fuel filtering", () => {
 
 	it("names the fuel of a cause when the vehicle is unknown", () => {
 		expect(listCauses("P0300")).toMatch(/spark plugs \(petrol\).*injectors \(diesel\)/);
+	});
+
+	it("keeps a fire warning when the saved fuel is wrong", () => {
+		expect(catalog.findCode("P20CF", { fuel: "petrol" })?.firstCheck.text).toMatch(/dry grass/);
 	});
 
 	it("questions the saved fuel for a part that such a vehicle lacks", () => {

@@ -155,6 +155,8 @@ describe("wording", () => {
 });
 
 describe("safety", () => {
+	const hybridInfosOnPetrol = infosByFuel.petrol.filter(({ system }) => system === "hybrid");
+
 	/** Removes each warning, such as "Never touch orange cables", and each task for the garage. */
 	function getInstructions({ firstCheck }: CodeInfo): string {
 		return firstCheck.text.replace(
@@ -177,6 +179,33 @@ describe("safety", () => {
 
 		const violations = fixNowInfos.filter((codeInfo) =>
 			/test.drive|(^|[.,] |then |and )drive (for|at|on|the)\b/i.test(getInstructions(codeInfo)),
+		);
+
+		expect(listCodes(violations)).toEqual([]);
+	});
+
+	it("gives a hybrid code the same first check on a vehicle saved as petrol", () => {
+		const mismatches = hybridInfosOnPetrol.filter(
+			({ code, firstCheck }) => firstCheck.text !== catalog.findCode(code, { fuel: "hybrid" })?.firstCheck.text,
+		);
+
+		expect(listCodes(mismatches)).toEqual([]);
+	});
+
+	it("warns of orange cables in every under-bonnet check for a hybrid code", () => {
+		const violations = hybridInfosOnPetrol.filter(
+			({ firstCheck: { text } }) => /bonnet|coolant|clamps|fuse|belt/.test(text) && !text.includes("orange"),
+		);
+
+		expect(listCodes(violations)).toEqual([]);
+	});
+
+	it("escalates a stall for every code that is rated safe to drive", () => {
+		const violations = allInfos.filter(
+			({ baseUrgency, symptoms, firstCheck, override }) =>
+				(override?.urgency ?? baseUrgency) !== "fixNow" &&
+				/\bstall/.test(symptoms) &&
+				!`${symptoms} ${firstCheck.text}`.includes("today"),
 		);
 
 		expect(listCodes(violations)).toEqual([]);

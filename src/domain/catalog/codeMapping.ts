@@ -1,4 +1,4 @@
-import type { Advice, CatalogData, Component, Condition, FailureMode, Position } from "./catalogSchema";
+import type { CatalogData, Component, Condition, FailureMode, Position } from "./catalogSchema";
 import type { VehicleSystem } from "./codeInfo";
 import { CODE_LENGTH } from "./codeInput";
 import { memoize } from "./memoize";
@@ -6,7 +6,7 @@ import { memoize } from "./memoize";
 /** One fault, with a reference such as "P0192 A" for each code that reports it. */
 export type Fault = { system: VehicleSystem; references: string[] } & (
 	| { kind: "component"; component: Component; failureMode: FailureMode }
-	| { kind: "condition"; condition: Condition & Advice }
+	| { kind: "condition"; condition: Condition; base: Component | Condition }
 );
 
 /** Which of several like parts a code is about. */
@@ -33,7 +33,10 @@ export interface CodeMapping {
 /** Position ids start in lower case, and labels never do. */
 const LABEL_PATTERN = /^[A-Z\d]/;
 
-/** Resolves the ids in the mapping files. An unknown id throws: a position's when its code is requested. */
+/**
+ * Resolves the ids in the mapping files.
+ * Throws for an unknown id, though a position id is resolved only when its code is requested.
+ */
 export function createCodeMapping(data: CatalogData): CodeMapping {
 	const faults = listFaults(data);
 	const getPosition = createLookup("position", data.positions);
@@ -43,17 +46,18 @@ export function createCodeMapping(data: CatalogData): CodeMapping {
 		for (const reference of fault.references) faultsByCode.set(reference.slice(0, CODE_LENGTH), fault);
 	}
 
+	function parseReference(reference: string, fault: Fault): MappedCode {
+		return { code: reference.slice(0, CODE_LENGTH), fault, placement: getPlacement(reference.slice(CODE_LENGTH)) };
+	}
+
 	function listMappedCodes(fault: Fault): MappedCode[] {
-		return fault.references.map((reference) => ({
-			code: reference.slice(0, CODE_LENGTH),
-			fault,
-			placement: getPlacement(reference.slice(CODE_LENGTH)),
-		}));
+		return fault.references.map((reference) => parseReference(reference, fault));
 	}
 
 	function findMappedCode(code: string): MappedCode | undefined {
 		const fault = faultsByCode.get(code);
-		return fault && listMappedCodes(fault).find((mappedCode) => mappedCode.code === code);
+		const reference = fault?.references.find((candidate) => candidate.startsWith(code));
+		return fault && reference ? parseReference(reference, fault) : undefined;
 	}
 
 	return { faults, codes: [...faultsByCode.keys()], findMappedCode, listMappedCodes };
@@ -77,8 +81,14 @@ function listFaults({ systems, failureModes }: CatalogData): Fault[] {
 			}
 		}
 		for (const [conditionId, references] of Object.entries(codeMapping.conditions)) {
-			const condition = inheritAdvice(getCondition(conditionId), getBase);
-			faults.push({ kind: "condition", system, references, condition });
+			const condition = getCondition(conditionId);
+			faults.push({
+				kind: "condition",
+				system,
+				references,
+				condition,
+				base: getBase(condition.basedOn ?? conditionId),
+			});
 		}
 	}
 	return faults;
@@ -88,16 +98,6 @@ function parsePlacement(text: string, getPosition: (id: string) => Position): Pl
 	const tokens = text.split(" ").filter((token) => token !== "");
 	const label = tokens.find((token) => LABEL_PATTERN.test(token));
 	return { labels: label?.split("/") ?? [], positions: tokens.filter((token) => token !== label).map(getPosition) };
-}
-
-function inheritAdvice(condition: Condition, getBase: (id: string) => Component | Condition): Condition & Advice {
-	const base = condition.basedOn ? getBase(condition.basedOn) : condition;
-	const { symptoms = base.symptoms, causes = base.causes, firstChecks = base.firstChecks } = condition;
-	const { fuels = base.fuels, labelNote = base.labelNote } = condition;
-	if (!symptoms || !causes || !firstChecks) {
-		throw new Error(`Condition id="${condition.id}" lacks symptoms, causes or firstChecks`);
-	}
-	return { ...condition, symptoms, causes, firstChecks, fuels, labelNote };
 }
 
 function createLookup<Item extends { id: string }>(itemName: string, items: Item[]): (id: string) => Item {

@@ -1,5 +1,5 @@
 import { t } from "@/i18n";
-import type { Advice, Component, FailureMode } from "./catalogSchema";
+import type { Advice, Component, Condition, FailureMode } from "./catalogSchema";
 import { type RatedUrgency, ratedUrgencySchema } from "./codeInfo";
 
 const PLUG_CHECK_MINUTES = 10;
@@ -13,6 +13,15 @@ export function composeAdvice(component: Component, failureMode: FailureMode): A
 		causes: refinement?.causes ?? composeCauses(component, failureMode),
 		firstChecks: refinement?.firstChecks ?? composeFirstChecks(component, failureMode),
 	};
+}
+
+/** Returns `condition` with the fields that it omits taken from `base`. */
+export function inheritAdvice(condition: Condition, base: Component | Condition): Condition & Advice {
+	const { symptoms = base.symptoms, causes = base.causes, firstChecks = base.firstChecks } = condition;
+	if (!symptoms || !causes || !firstChecks) {
+		throw new Error(`Condition id="${condition.id}" lacks symptoms, causes or firstChecks`);
+	}
+	return { ...condition, symptoms, causes, firstChecks, fuels: condition.fuels ?? base.fuels };
 }
 
 export function composeUrgency(component: Component, failureMode: FailureMode): RatedUrgency {
@@ -39,8 +48,9 @@ function composeFirstChecks(component: Component, failureMode: FailureMode): Adv
 	if (wiringChecks.length > 0) return wiringChecks;
 
 	const checks = failureMode.firstChecks ?? component.firstChecks;
-	if (!checks)
+	if (!checks) {
 		throw new Error(`Component id="${component.id}" needs firstChecks for failure mode id="${failureMode.id}"`);
+	}
 	return checks.map((check) => ({ ...check, text: check.text.replace("{name}", component.name) }));
 }
 

@@ -1,7 +1,7 @@
 import { t } from "@/i18n";
 import type { Component, WrittenEntry } from "./catalogSchema";
 import type { MappedCode } from "./codeMapping";
-import { composeAdvice, composeUrgency } from "./composeAdvice";
+import { composeAdvice, composeUrgency, inheritAdvice } from "./composeAdvice";
 import { fillSlots, getSlots } from "./textSlots";
 
 /** A code's general entry, written or composed. `fuels` is set when only some vehicles have the part. */
@@ -13,7 +13,7 @@ export function composeEntry(mappedCode: MappedCode): CatalogEntry {
 	const { fault } = mappedCode;
 	const advice =
 		fault.kind === "condition"
-			? fault.condition
+			? inheritAdvice(fault.condition, fault.base)
 			: { ...composeAdvice(fault.component, fault.failureMode), fuels: fault.component.fuels };
 	return { ...advice, ...composeHeader(mappedCode), explanation: composeExplanation(mappedCode) };
 }
@@ -44,10 +44,11 @@ function composeExplanation(mappedCode: MappedCode): string {
 }
 
 function getLabelNote({ fault, placement }: MappedCode): string {
-	const { labelNote } = fault.kind === "condition" ? fault.condition : fault.component;
+	const labelNote =
+		fault.kind === "condition" ? (fault.condition.labelNote ?? fault.base.labelNote) : fault.component.labelNote;
 	if (labelNote) return labelNote;
 
 	const [label = "", secondLabel] = placement.labels;
-	if (secondLabel) return t("catalog.labelNotes.pair");
+	if (secondLabel) return t("catalog.labelNotes.pair", { first: label, second: secondLabel });
 	return /\d/.test(label) ? t("catalog.labelNotes.number", { label }) : t("catalog.labelNotes.letter", { label });
 }

@@ -3,7 +3,7 @@ export const catalog = {
 	labelNotes: {
 		letter: "The letter {{label}} tells a mechanic which one.",
 		number: "The number {{label}} tells a mechanic which one.",
-		pair: "The car's workshop manual says which is which.",
+		pair: "The labels {{first}} and {{second}} tell a mechanic which two.",
 	},
 	plugCheck:
 		"With the engine off and cool, look for a loose plug or damaged wires at the {{name}}. It is usually {{location}}.",
