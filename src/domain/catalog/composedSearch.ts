@@ -3,6 +3,8 @@ import type { CodeMapping, Fault, Placement } from "./codeMapping";
 import { memoize } from "./memoize";
 import { isLabel, normalizeSearchText } from "./searchQuery";
 
+const SLOT_PATTERN = /\{\w+\}/g;
+
 /**
  * Returns a function that lists the codes whose title would hold all `terms`, without composing any title.
  * At least one term must describe the fault itself. The scan stops once it has `maxCount` codes.
@@ -12,7 +14,7 @@ export function createComposedSearch(
 	positions: Position[],
 	maxCount: number,
 ): (terms: string[]) => string[] {
-	const normalizeTemplate = memoize((template: string) => normalizeSearchText(template.replace(/\{\w+\}/g, "")));
+	const normalizeTemplate = memoize((template: string) => normalizeSearchText(template.replace(SLOT_PATTERN, "")));
 	const documents = codeMapping.faults.map((fault) => ({
 		fault,
 		text: listTitleTemplates(fault).map(normalizeTemplate).join(""),
@@ -32,8 +34,8 @@ export function createComposedSearch(
 		let candidates = documents;
 		for (const term of terms) {
 			const word = term.trim();
-			const isPlacementTerm = isLabel(word) || allPositionsText.includes(term);
-			if (!isPlacementTerm) candidates = candidates.filter(({ text }) => text.includes(word));
+			if (isLabel(word) || allPositionsText.includes(term)) continue;
+			candidates = candidates.filter(({ text }) => text.includes(word));
 		}
 
 		const codes: string[] = [];

@@ -1,6 +1,7 @@
 import { loadCatalog } from "./catalog";
 import type { VehicleCriteria } from "./codeInfo";
 import searchVocabulary from "./data/searchVocabulary.json";
+import { MAX_RESULT_COUNT } from "./search";
 
 const catalog = loadCatalog();
 
@@ -9,8 +10,15 @@ function searchCodes(query: string, vehicle: VehicleCriteria = {}) {
 }
 
 describe("searchCodes", () => {
-	it.each(["p0301", " P 0301", "PO301", "0301", "301"])("finds only P0301 for %j", (query) => {
-		expect(searchCodes(query)).toEqual(["P0301"]);
+	it.each(["p0301", " P 0301", "PO301", "0301", "301", "P0301-00", "P0301 misfire Honda"])(
+		"finds only P0301 for %j",
+		(query) => {
+			expect(searchCodes(query)).toEqual(["P0301"]);
+		},
+	);
+
+	it("lists pasted codes in their order", () => {
+		expect(searchCodes("P0420, p0171; U0100")).toEqual(["P0420", "P0171", "U0100"]);
 	});
 
 	it("lists the codes that start with a prefix", () => {
@@ -33,6 +41,13 @@ describe("searchCodes", () => {
 		["cylinder 11 misfire", "P0311"],
 		["shift solenoid c", "P0760"],
 		["sunroof", "U0169"],
+		["my car is shaking", "P0300"],
+		["check engine light flashing", "P0300"],
+		["smells like gas", "P0455"],
+		["failed smog", "P0420"],
+		["no heat", "P0128"],
+		["purge solenoid", "P0443"],
+		["lock-up clutch stuck on", "P0742"],
 	])("ranks first for %j: %s", (query, expectedCode) => {
 		expect(searchCodes(query)[0]).toBe(expectedCode);
 	});
@@ -53,8 +68,8 @@ describe("searchCodes", () => {
 		expect(searchCodes(query)).toEqual([]);
 	});
 
-	it("returns at most 50 codes", () => {
-		expect(searchCodes("sensor")).toHaveLength(50);
+	it("returns at most MAX_RESULT_COUNT codes", () => {
+		expect(searchCodes("sensor")).toHaveLength(MAX_RESULT_COUNT);
 	});
 
 	it("finds a manufacturer code for its make", () => {

@@ -1,11 +1,11 @@
 import type { CatalogData, WrittenEntry } from "./catalogSchema";
-import { listCodePrefixes } from "./codeInput";
+import { extractCodes, listCodePrefixes } from "./codeInput";
 import type { CodeMapping } from "./codeMapping";
 import { createComposedSearch } from "./composedSearch";
 import { memoize } from "./memoize";
 import { createQueryParser, normalizeSearchText, type SearchQuery } from "./searchQuery";
 
-/** A written entry, with texts normalised by `normalizeSearchText`. */
+/** A written entry, with its texts in lower case and a space before each word. */
 interface SearchDocument {
 	code: string;
 	title: string;
@@ -19,7 +19,10 @@ type SearchPass = () => string[];
 /** A search returns at most this many codes. */
 export const MAX_RESULT_COUNT = 50;
 
-/** Returns a function that lists the best matching codes, including the manufacturer codes of a normalised `make`. */
+/**
+ * Returns a function that lists the best matching codes, including the manufacturer codes of a normalised `make`.
+ * If `text` holds whole codes, it lists only those, whether or not they have an entry.
+ */
 export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text: string, make: string) => string[] {
 	const { systems, manufacturerEntries, positions, searchVocabulary } = data;
 	const writtenEntries = systems.flatMap((systemData) => systemData.writtenEntries);
@@ -39,9 +42,9 @@ export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text
 	}
 
 	function listWordPasses(documents: SearchDocument[], { terms, phrase }: SearchQuery): SearchPass[] {
-		// Every pass needs the longest word, so the long texts are scanned once for all of them.
-		const [longestWord = ""] = terms.map((term) => term.trim()).sort((a, b) => b.length - a.length);
-		const candidates = documents.filter(({ details }) => details.includes(longestWord));
+		// Every pass needs all the words, so the long texts are scanned once for all passes.
+		const words = terms.map((term) => term.trim());
+		const candidates = documents.filter(({ details }) => words.every((word) => details.includes(word)));
 		return [
 			createPass(candidates, ({ title }) => title.includes(phrase)),
 			createPass(candidates, ({ title }) => terms.every((term) => title.includes(term))),
@@ -52,6 +55,9 @@ export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text
 	}
 
 	return (text, make) => {
+		const typedCodes = extractCodes(text);
+		if (typedCodes.length > 0) return typedCodes.slice(0, MAX_RESULT_COUNT);
+
 		const documents = getDocuments(make);
 		const codePasses = listCodePrefixes(text).flatMap((prefix) => listCodePasses(documents, prefix));
 		const wordPasses = parseQuery(text).flatMap((query) => listWordPasses(documents, query));
@@ -60,8 +66,10 @@ export function createSearch(data: CatalogData, codeMapping: CodeMapping): (text
 }
 
 function buildDocument({ code, title, explanation, symptoms, causes }: WrittenEntry): SearchDocument {
-	const details = [title, explanation, symptoms, ...causes.map(({ text }) => text)].join(" ");
-	return { code, title: normalizeSearchText(title), details: normalizeSearchText(details) };
+	const normalizedTitle = normalizeSearchText(title);
+	const details = [normalizedTitle, explanation, symptoms, ...causes.map(({ text }) => text)].join(" ");
+	// These texts are too long for normalizeSearchText at start-up, so only punctuation that precedes a word is replaced.
+	return { code, title: normalizedTitle, details: details.toLowerCase().replaceAll("-", " ").replaceAll("(", " ") };
 }
 
 function createPass(documents: SearchDocument[], isMatch: (document: SearchDocument) => boolean): SearchPass {
