@@ -1,4 +1,4 @@
-import { type CodeScan, EMPTY_CODE_READING, type EmissionsStatus, isConclusive } from "@/domain/codes/codeScan";
+import { type CodeScan, EMPTY_CODE_READING, isConclusive } from "@/domain/codes/codeScan";
 import type { VehicleEvent } from "@/domain/scan/scan";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import {
@@ -19,7 +19,7 @@ type UnknownReason =
 export type ReadinessVerdict =
 	| { kind: "pass"; reason: "allComplete" }
 	| { kind: "pass"; reason: "withinAllowance"; incompleteCount: number }
-	| { kind: "likelyPass"; reason: "withinTransitionalAllowance" | "permanentCodeExempt" }
+	| { kind: "likelyPass"; reason: "withinTransitionalAllowance" }
 	| { kind: "notReady"; reason: "tooManyIncomplete"; requiredCount: number; nextMonitor: MonitorName }
 	| { kind: "fail"; reason: "warningLightOn" | "permanentCode" }
 	| { kind: "unknown"; reason: UnknownReason }
@@ -36,9 +36,6 @@ interface ReadinessEvidence {
 export interface Readiness extends ReadinessEvidence {
 	verdict: ReadinessVerdict;
 }
-
-/** California ignores permanent codes after 15 warm-ups and 200 miles since the clear. */
-const PERMANENT_CODE_EXEMPTION = { warmUpCount: 15, distanceKm: 322 };
 
 export function isReadinessApplicable({ fuel }: Vehicle): boolean {
 	return fuel !== "electric";
@@ -73,13 +70,10 @@ export function evaluateCurrentReadiness(
 /** A partial scan can prove a failure, but only a complete one can prove a pass. */
 function selectVerdict({ scan, ruleSet, allowance, monitors }: ReadinessEvidence, vehicle: Vehicle): ReadinessVerdict {
 	const { emissionsStatus, permanent } = scan.reading;
-	const hasInspectedPermanentCode = hasPermanentCodeRule(vehicle) && permanent.codes.length > 0;
 
 	if (!isReadinessApplicable(vehicle)) return { kind: "notApplicable", reason: "electric" };
 	if (emissionsStatus.monitorStatus?.milOn) return { kind: "fail", reason: "warningLightOn" };
-	if (hasInspectedPermanentCode && !isExemptFromPermanentCodes(emissionsStatus)) {
-		return { kind: "fail", reason: "permanentCode" };
-	}
+	if (hasPermanentCodeRule(vehicle) && permanent.codes.length > 0) return { kind: "fail", reason: "permanentCode" };
 	if (monitors === null) return { kind: "unknown", reason: "statusUnread" };
 	if (countSupportedMonitors(monitors) === 0) return { kind: "unknown", reason: "noSupportedMonitors" };
 
@@ -92,7 +86,6 @@ function selectVerdict({ scan, ruleSet, allowance, monitors }: ReadinessEvidence
 		return { kind: "unknown", reason: "permanentCodesUnread" };
 	}
 	if (scan.status !== "complete") return { kind: "unknown", reason: "scanInterrupted" };
-	if (hasInspectedPermanentCode) return { kind: "likelyPass", reason: "permanentCodeExempt" };
 	return selectPassVerdict(monitors.incomplete.length, ruleSet);
 }
 
@@ -101,12 +94,4 @@ function selectPassVerdict(incompleteCount: number, ruleSet: RuleSet): Readiness
 	// California has been phasing out its allowances since 1 October 2025.
 	if (ruleSet === "california") return { kind: "likelyPass", reason: "withinTransitionalAllowance" };
 	return { kind: "pass", reason: "withinAllowance", incompleteCount };
-}
-
-/** A counter that was not reported proves no exemption. */
-function isExemptFromPermanentCodes({ warmUpsSinceClear, distanceSinceClearKm }: EmissionsStatus): boolean {
-	return (
-		(warmUpsSinceClear ?? 0) >= PERMANENT_CODE_EXEMPTION.warmUpCount &&
-		(distanceSinceClearKm ?? 0) >= PERMANENT_CODE_EXEMPTION.distanceKm
-	);
 }

@@ -14,6 +14,8 @@ const MIN_REMAINING_DISTANCE_KM = 10;
 
 const MONITOR_STATE_ORDER: MonitorState[] = ["incomplete", "complete", "unsupported"];
 
+const PERMANENT_CODE_EXEMPTION_KM = 322;
+
 export interface ReadinessText {
 	/** The verdict in two or three words. */
 	title: string;
@@ -71,6 +73,11 @@ function describeReason(verdict: ReadinessVerdict): string {
 function describeAdvice({ verdict, scan: { reading } }: Readiness, preferences: UnitPreferences): string | null {
 	if (verdict.kind === "notReady") {
 		return describeRemainingDriving(reading.emissionsStatus.distanceSinceClearKm, verdict.nextMonitor, preferences);
+	}
+	if (verdict.reason === "permanentCode") {
+		return t("readiness.advice.permanentCode", {
+			distance: formatDistanceCounter(PERMANENT_CODE_EXEMPTION_KM, preferences),
+		});
 	}
 	const isPassing = verdict.kind === "pass" || verdict.kind === "likelyPass";
 	const count = listActiveCodes(reading).length;

@@ -19,7 +19,6 @@ export const readiness = {
 		withinAllowance_other: "{{count}} checks are incomplete, which these rules allow.",
 		withinTransitionalAllowance:
 			"What is incomplete has been allowed, but California has been tightening its rules since 1 October 2025.",
-		permanentCodeExempt: "There is a permanent code, but the car has been driven enough for California to ignore it.",
 		tooManyIncomplete_one: "One more check has to finish.",
 		tooManyIncomplete_other: "{{count}} more checks have to finish.",
 		warningLightOn: "The warning light is on. Repair the fault first.",
@@ -32,6 +31,7 @@ export const readiness = {
 		electric: "An electric car has no exhaust, so it has no emissions checks to finish.",
 	},
 	advice: {
+		permanentCode: "A test station may ignore the code after 15 warm-ups and {{distance}} since it was cleared.",
 		distanceRange: "About {{distance}} of mixed driving to go.",
 		distanceLimit: "Up to {{distance}} of mixed driving to go.",
 		typicalDistance: "After a clear, that usually takes {{distance}} of mixed driving.",
