@@ -18,6 +18,7 @@ export const URGENCY_APPEARANCE: Record<
 	monitor: { tone: "info", icon: Eye },
 	unrated: { tone: "unknown", icon: CircleQuestionMark },
 	notKnown: { tone: "unknown", icon: CircleQuestionMark },
+	noCodesYet: { tone: "neutral", icon: Hourglass },
 	noCodes: { tone: "success", icon: CircleCheck },
 	awaitingRetest: { tone: "neutral", icon: Hourglass },
 };

@@ -50,7 +50,13 @@ describe("the headline", () => {
 	});
 
 	it("is not set by a code that is only permanent", () => {
-		expect(diagnoseReading({ permanent: [FIX_NOW_CODE] }).headline.kind).toBe("noCodes");
+		expect(diagnoseReading({ permanent: [FIX_NOW_CODE] }).headline.kind).toBe("noCodesYet");
+	});
+
+	it("is only provisional while a monitor has not run since the clear", () => {
+		const monitorStatus = buildMonitorStatus({ monitors: { catalyst: "incomplete" } });
+
+		expect(diagnoseReading({ emissionsStatus: { monitorStatus } }).headline.kind).toBe("noCodesYet");
 	});
 
 	it("is not known for a misfire whose freeze frame failed to read", () => {

@@ -7,6 +7,8 @@ import { getEngineLoadPercent, isMisfireCode } from "./urgency";
 export type Headline =
 	| { kind: RatedUrgency; mostSeriousCode: RatedCode }
 	| { kind: "notKnown"; reason: "incompleteScan" | "misfireLoadUnread" | "unratedCode" | "lightOnWithoutCode" }
+	/** No current fault, but the car has tests still to run, so a cleared fault could return. */
+	| { kind: "noCodesYet" }
 	| { kind: "noCodes" };
 
 export interface Diagnosis {
@@ -27,6 +29,10 @@ export function hasAllCodes({ status, reading }: CodeScan): boolean {
 	);
 }
 
+export function isFaultFree({ kind }: Headline): boolean {
+	return kind === "noCodes" || kind === "noCodesYet";
+}
+
 export function diagnoseScan(scan: CodeScan, catalog: Catalog, vehicle: VehicleCriteria): Diagnosis {
 	const codes = rateCodes(scan.reading, catalog, vehicle);
 	return { scan, codes, headline: selectHeadline(scan, codes) };
@@ -44,7 +50,9 @@ function selectHeadline(scan: CodeScan, codes: RatedCode[]): Headline {
 	if (emissionsStatus.monitorStatus?.milOn && stored.codes.length === 0) {
 		return { kind: "notKnown", reason: "lightOnWithoutCode" };
 	}
-	return mostSeriousCode ? { kind: mostSeriousCode.urgency, mostSeriousCode } : { kind: "noCodes" };
+	if (mostSeriousCode) return { kind: mostSeriousCode.urgency, mostSeriousCode };
+	const hasIncompleteMonitor = Object.values(emissionsStatus.monitorStatus?.monitors ?? {}).includes("incomplete");
+	return { kind: hasIncompleteMonitor || codes.length > 0 ? "noCodesYet" : "noCodes" };
 }
 
 /** The freeze frame that failed to read could have raised the misfire to fixNow. */

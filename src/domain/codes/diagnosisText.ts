@@ -19,8 +19,10 @@ export function describeHeadline({ headline, codes }: Diagnosis): HeadlineText {
 		case "notKnown":
 			return { title: t("urgency.notKnown.title"), advice: t(`urgency.notKnown.${headline.reason}`) };
 		case "noCodes":
+			return { title: t("urgency.noCodes.title"), advice: t("urgency.noCodes.advice") };
+		case "noCodesYet":
 			return codes.length === 0
-				? { title: t("urgency.noCodes.title"), advice: t("urgency.noCodes.advice") }
+				? { title: t("urgency.noCodesYet.title"), advice: t("urgency.noCodesYet.advice") }
 				: {
 						title: t("urgency.noActiveCodes.title"),
 						advice: t("urgency.noActiveCodes.advice", { count: codes.length }),
@@ -28,6 +30,17 @@ export function describeHeadline({ headline, codes }: Diagnosis): HeadlineText {
 		default:
 			return { title: t(`urgency.name.${headline.kind}`), advice: t(`urgency.advice.${headline.kind}`) };
 	}
+}
+
+/** For a banner that is shown without the list of codes: its advice starts with the most serious code's title. */
+export function describeHeadlineWithCode(diagnosis: Diagnosis): HeadlineText {
+	const { headline } = diagnosis;
+	const { title, advice } = describeHeadline(diagnosis);
+	if (!("mostSeriousCode" in headline)) return { title, advice };
+	return {
+		title,
+		advice: t("dashboard.headlineWithCode", { codeTitle: getCodeTitle(headline.mostSeriousCode), advice }),
+	};
 }
 
 export function describeCodeCount({ scan, codes }: Diagnosis): string {

@@ -23,10 +23,14 @@ export const urgency = {
 		title: "No engine codes",
 		advice: "The engine and emissions systems reported no faults.",
 	},
+	noCodesYet: {
+		title: "No engine codes so far",
+		advice: "The car hasn't finished checking itself since its codes were cleared, so a fault could still return.",
+	},
 	noActiveCodes: {
 		title: "No active codes",
-		advice_one: "One permanent code is waiting for the car's own retest.",
-		advice_other: "{{count}} permanent codes are waiting for the car's own retest.",
+		advice_one: "One permanent code is waiting for the car's own retest, so its fault could still return.",
+		advice_other: "{{count}} permanent codes are waiting for the car's own retest, so a fault could still return.",
 	},
 	notScanned: {
 		title: "Not scanned yet",

@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { Banner } from "@/components/ui/Banner";
-import { describeHeadline, getCodeTitle } from "@/domain/codes/diagnosisText";
+import { isFaultFree } from "@/domain/codes/diagnosis";
+import { describeHeadlineWithCode } from "@/domain/codes/diagnosisText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { useDiagnosis } from "@/stores/useDiagnosis";
@@ -11,19 +12,15 @@ import { useDiagnosis } from "@/stores/useDiagnosis";
 export function OpenFaultBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const navigation = useNavigation();
 	const diagnosis = useDiagnosis(vehicle);
-	if (!diagnosis || diagnosis.headline.kind === "noCodes") return null;
+	if (!diagnosis || isFaultFree(diagnosis.headline)) return null;
 
 	const { headline } = diagnosis;
-	const { title, advice } = describeHeadline(diagnosis);
-	const message =
-		"mostSeriousCode" in headline
-			? t("dashboard.headlineWithCode", { codeTitle: getCodeTitle(headline.mostSeriousCode), advice })
-			: advice;
+	const { title, advice } = describeHeadlineWithCode(diagnosis);
 	return (
 		<Banner
 			{...URGENCY_APPEARANCE[headline.kind]}
 			title={title}
-			message={message}
+			message={advice}
 			label={t("fixCheck.section.current")}
 			onPress={() => navigation.dispatch(StackActions.popTo("CodeResults", { vehicleId: vehicle.id }))}
 		/>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { Badge } from "@/components/ui/Badge";
-import type { Diagnosis } from "@/domain/codes/diagnosis";
+import { type Diagnosis, isFaultFree } from "@/domain/codes/diagnosis";
 import { describeHeadline } from "@/domain/codes/diagnosisText";
 import { isAwaitingRetest } from "@/domain/codes/ratedCode";
 import { URGENCY_ORDER } from "@/domain/codes/urgency";
@@ -15,7 +15,7 @@ export function OpenCodeBadges({ diagnosis }: { diagnosis: Diagnosis }): ReactNo
 
 	return (
 		<>
-			{(headline.kind === "notKnown" || headline.kind === "noCodes") && (
+			{(headline.kind === "notKnown" || isFaultFree(headline)) && (
 				<Badge {...URGENCY_APPEARANCE[headline.kind]} label={describeHeadline(diagnosis).title} />
 			)}
 			{URGENCY_ORDER.map((urgency) => {

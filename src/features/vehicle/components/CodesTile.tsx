@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Engine from "lucide-react-native/icons/engine";
 import type { ReactNode } from "react";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
-import type { Diagnosis } from "@/domain/codes/diagnosis";
+import { type Diagnosis, isFaultFree } from "@/domain/codes/diagnosis";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { useDiagnosis } from "@/stores/useDiagnosis";
@@ -11,7 +11,7 @@ import { DashboardTile } from "./DashboardTile";
 function getSummary(diagnosis: Diagnosis | null): string {
 	if (!diagnosis) return t("dashboard.codesTile.notScanned");
 	if (diagnosis.codes.length > 0) return t("dashboard.codesTile.open", { count: diagnosis.codes.length });
-	return diagnosis.headline.kind === "noCodes" ? t("dashboard.codesTile.none") : t("dashboard.codesTile.notKnown");
+	return isFaultFree(diagnosis.headline) ? t("dashboard.codesTile.none") : t("dashboard.codesTile.notKnown");
 }
 
 export function CodesTile({ vehicle }: { vehicle: Vehicle }): ReactNode {

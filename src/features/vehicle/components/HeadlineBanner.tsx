@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { Banner } from "@/components/ui/Banner";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
-import { describeHeadline, getCodeTitle } from "@/domain/codes/diagnosisText";
+import { describeHeadlineWithCode } from "@/domain/codes/diagnosisText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
@@ -27,17 +27,13 @@ export function HeadlineBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	}
 
 	const { headline, scan } = diagnosis;
-	const { title, advice } = describeHeadline(diagnosis);
-	const message =
-		"mostSeriousCode" in headline
-			? t("dashboard.headlineWithCode", { codeTitle: getCodeTitle(headline.mostSeriousCode), advice })
-			: advice;
+	const { title, advice } = describeHeadlineWithCode(diagnosis);
 	return (
 		<Banner
 			isLarge
 			{...URGENCY_APPEARANCE[headline.kind]}
 			title={title}
-			message={message}
+			message={advice}
 			label={formatRelativeDateTime(scan.startedAt, currentDate)}
 			onPress={() => navigation.navigate("CodeResults", { vehicleId: vehicle.id })}
 		/>
