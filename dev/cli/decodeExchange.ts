@@ -19,6 +19,7 @@ import { decodeTroubleCode } from "@/obd/j1979/troubleCodes";
 import { decodeVinPattern, isVinTruncated } from "@/obd/j1979/vinPattern";
 import { CODE_FORMATS, type CodeFormat } from "@/obd/modules/moduleCodes";
 import { decodeModuleResponse } from "@/obd/modules/moduleResponse";
+import { decodeSelfTests } from "./decodeSelfTests";
 
 const hexTextSchema = z.string().transform((text) => text.replace(/\s/g, "").toUpperCase());
 
@@ -52,6 +53,7 @@ export function decodeExchange({ protocol, request, response: text, responseId, 
 	if (response.error) return describeError(response);
 	if (Object.values(REQUEST_BY_CODE_KIND).includes(service)) return decodeCodes(response, protocol);
 	if (request.startsWith(VIN_REQUEST)) return decodeVin(response);
+	if (service === "06") return decodeSelfTests(response, protocol) ?? INCOMPLETE_RESULT;
 	return {};
 }
 

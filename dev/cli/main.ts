@@ -2,6 +2,7 @@ import { runDecodeCommand } from "./decodeCommand";
 import { runLiveCommand } from "./liveCommand";
 import { runLookupCommand } from "./lookupCommand";
 import { runModulesCommand } from "./modulesCommand";
+import { runRestoreCommand } from "./restoreCommand";
 import { runScanCommand } from "./scanCommand";
 import { runServeCommand } from "./serveCommand";
 
@@ -12,6 +13,7 @@ const COMMANDS = [
 	{ name: "modules", usage: "--port N [--host HOST] [--make M]", run: runModulesCommand },
 	{ name: "lookup", usage: "[--make M] [--model M] [--year Y] [--fuel F] < codes.txt", run: runLookupCommand },
 	{ name: "decode", usage: "< exchanges.jsonl", run: runDecodeCommand },
+	{ name: "restore", usage: "--file PATH", run: runRestoreCommand },
 ];
 
 async function runCli([name, ...args]: string[]): Promise<void> {
