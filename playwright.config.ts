@@ -28,7 +28,8 @@ export default defineConfig({
 		baseURL: BASE_URL,
 		viewport: REGULAR_PHONE,
 		actionTimeout: 20_000,
-		launchOptions: { executablePath: findChromium() },
+		// Without a GPU, software compositing is much faster than emulating one. WebGL still works.
+		launchOptions: { executablePath: findChromium(), args: ["--disable-gpu-compositing"] },
 	},
 	projects: [{ name: "flows", testDir: "e2e/flows" }, ...screenshotProjects],
 	webServer: {

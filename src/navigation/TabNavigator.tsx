@@ -2,6 +2,7 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@reac
 import type { LucideIcon } from "lucide-react-native";
 import BookOpen from "lucide-react-native/icons/book-open";
 import PlugZap from "lucide-react-native/icons/plug-zap";
+import Settings2 from "lucide-react-native/icons/settings-2";
 import Warehouse from "lucide-react-native/icons/warehouse";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,7 @@ import { Icon } from "@/components/ui/Icon";
 import { AdapterScreen } from "@/features/adapter/AdapterScreen";
 import { GarageScreen } from "@/features/garage/GarageScreen";
 import { LookupScreen } from "@/features/lookup/LookupScreen";
+import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { t } from "@/i18n";
 import { TEXT_STYLES } from "@/theme/typography";
 import { useHaptics } from "@/theme/useHaptics";
@@ -44,6 +46,7 @@ export function TabNavigator(): ReactNode {
 			<Tab.Screen name="Garage" component={GarageScreen} options={getTabOptions(t("garage.title"), Warehouse)} />
 			<Tab.Screen name="Lookup" component={LookupScreen} options={getTabOptions(t("lookup.title"), BookOpen)} />
 			<Tab.Screen name="Adapter" component={AdapterScreen} options={getTabOptions(t("adapter.title"), PlugZap)} />
+			<Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions(t("settings.title"), Settings2)} />
 		</Tab.Navigator>
 	);
 }

@@ -29,7 +29,7 @@ export interface VehicleAccess {
 	connectToCar(cachedProfile: VehicleProfile | null, signal: AbortSignal): Promise<VehicleSession>;
 	/** Connects, and asks the user which vehicle this is unless the car matches `vehicleId`. */
 	connectToVehicle(vehicleId: string, signal: AbortSignal): Promise<IdentifiedSession>;
-	/** The vehicle of the latest `connectToVehicle`, which may have been deleted since. */
+	/** The vehicle of the latest `connectToVehicle`, or null once it has been deleted. */
 	getActiveVehicleId(): string | null;
 }
 
@@ -86,5 +86,9 @@ export function createVehicleAccess(
 		return lastIdentified;
 	}
 
-	return { adapterPrompt, identityPrompt, connectToCar, connectToVehicle, getActiveVehicleId: () => activeVehicleId };
+	function getActiveVehicleId(): string | null {
+		return vehicleStore.getState().vehicles.some(({ id }) => id === activeVehicleId) ? activeVehicleId : null;
+	}
+
+	return { adapterPrompt, identityPrompt, connectToCar, connectToVehicle, getActiveVehicleId };
 }

@@ -2,6 +2,8 @@ const lightColors = {
 	background: "#F6F6F4",
 	card: "#FFFFFF",
 	inset: "#EDEDE9",
+	/** The selected segment of a control, on `inset`. */
+	selection: "#FFFFFF",
 	outline: "#E4E4E0",
 	scrim: "rgba(14, 14, 16, 0.42)",
 	textPrimary: "#0E0E10",
@@ -33,6 +35,7 @@ const darkColors: Record<ColorName, string> = {
 	background: "#1C1D1F",
 	card: "#26272A",
 	inset: "#313236",
+	selection: "#4A4B51",
 	outline: "#35363A",
 	scrim: "rgba(0, 0, 0, 0.6)",
 	textPrimary: "#F1F1EE",

@@ -12,12 +12,22 @@ interface ItemRowProps {
 	overline?: string;
 	subtitle?: string;
 	leading?: ReactNode;
-	/** Replaces the chevron of a pressable row. It wraps below the title when the two do not fit side by side. */
+	/** Wraps below the title when the two do not fit side by side. */
 	trailing?: ReactNode;
+	/** By default, a pressable row has a chevron unless it has `trailing`. */
+	hasChevron?: boolean;
 	onPress?(): void;
 }
 
-export function ItemRow({ title, overline, subtitle, leading, trailing, onPress }: ItemRowProps): ReactNode {
+export function ItemRow({
+	title,
+	overline,
+	subtitle,
+	leading,
+	trailing,
+	hasChevron = !trailing,
+	onPress,
+}: ItemRowProps): ReactNode {
 	const content = (
 		<>
 			{leading}
@@ -44,7 +54,7 @@ export function ItemRow({ title, overline, subtitle, leading, trailing, onPress 
 	return (
 		<Touchable style={styles.row} onPress={onPress}>
 			{content}
-			{!trailing && <Icon icon={ChevronRight} color="textTertiary" size={18} />}
+			{hasChevron && <Icon icon={ChevronRight} color="textTertiary" size={18} />}
 		</Touchable>
 	);
 }

@@ -77,5 +77,5 @@ const themedStyles = createThemedStyles(({ colors, shadows }) => ({
 		paddingHorizontal: 8,
 		borderRadius: RADII.control - 3,
 	},
-	selected: { backgroundColor: colors.card, boxShadow: shadows.control },
+	selected: { backgroundColor: colors.selection, boxShadow: shadows.control },
 }));

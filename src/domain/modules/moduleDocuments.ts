@@ -75,7 +75,7 @@ function formatEntry(entry: ModuleEntry): string[] {
 	return [heading, ...[describeOutcome(entry), ...codes.map(formatCodeLine)].map((line) => `  ${line}`)];
 }
 
-function formatCodeLine(code: ModuleCode): string {
+export function formatCodeLine(code: ModuleCode): string {
 	return joinSummary([
 		formatModuleCode(code),
 		t(`modules.status.${code.status}.name`),

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import ListChecks from "lucide-react-native/icons/list-checks";
+import Terminal from "lucide-react-native/icons/terminal";
 import type { ReactNode } from "react";
 import { AdapterPicker } from "@/components/adapter/AdapterPicker";
 import { useBatteryVoltagePolling } from "@/components/adapter/useBatteryVoltagePolling";
@@ -35,6 +36,11 @@ export function AdapterScreen(): ReactNode {
 			<AdapterPicker isSearchPaused={!isFocused} onSelect={connectionStore.testConnection} />
 			<RowGroup>
 				<ItemRow leading={<Icon icon={ListChecks} />} title={t("adapter.setupGuideLink")} onPress={openSetupGuide} />
+				<ItemRow
+					leading={<Icon icon={Terminal} />}
+					title={t("adapterLog.title")}
+					onPress={() => navigation.navigate("AdapterLog")}
+				/>
 			</RowGroup>
 		</Screen>
 	);

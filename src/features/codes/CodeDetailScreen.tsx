@@ -1,5 +1,6 @@
 import Activity from "lucide-react-native/icons/activity";
 import type { ReactNode } from "react";
+import { MechanicReportButton } from "@/components/sharing/MechanicReportButton";
 import { Button } from "@/components/ui/Button";
 import { rateCode } from "@/domain/codes/ratedCode";
 import { findCodeSensorSet } from "@/domain/liveData/sensorPresets";
@@ -26,7 +27,12 @@ export function CodeDetailScreen({ navigation, route }: StackScreenProps<"CodeDe
 		/>
 	);
 	return (
-		<CodePage ratedCode={ratedCode} vehicle={vehicle} footer={liveDataButton}>
+		<CodePage
+			ratedCode={ratedCode}
+			vehicle={vehicle}
+			headerRight={<MechanicReportButton vehicleId={vehicleId} scanId={scanId} />}
+			footer={liveDataButton}
+		>
 			<FreezeFrameSection freezeFrame={ratedCode.freezeFrame} state={reading.freezeFrames.state} />
 		</CodePage>
 	);

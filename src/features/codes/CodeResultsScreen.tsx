@@ -5,6 +5,7 @@ import { CodeActions } from "@/components/fixCheck/CodeActions";
 import { CurrentFixCheckCard } from "@/components/fixCheck/CurrentFixCheckCard";
 import { FailingModulesBanner } from "@/components/modules/FailingModulesBanner";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
+import { MechanicReportButton } from "@/components/sharing/MechanicReportButton";
 import { Banner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
@@ -34,6 +35,9 @@ export function CodeResultsScreen({ navigation, route }: StackScreenProps<"CodeR
 
 	return (
 		<Screen
+			// A new scan scrolls back to its verdict.
+			key={scan.id}
+			headerRight={<MechanicReportButton vehicleId={vehicleId} scanId={scanId} />}
 			overline={joinSummary([
 				getVehicleName(vehicle),
 				formatRelativeDateTime(scan.startedAt, currentDate),

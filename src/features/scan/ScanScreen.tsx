@@ -17,13 +17,20 @@ import type { StackScreenProps } from "@/navigation/routes";
 import { createCodeScanStore } from "@/stores/codeScanStore";
 import { useVehicle } from "@/stores/hooks";
 
+const RESULT_ROUTES = {
+	codes: "CodeResults",
+	fixCheck: "FixCheck",
+	readiness: "Readiness",
+	usedCar: "UsedCarCheck",
+} as const;
+
 export function ScanScreen({ navigation, route }: StackScreenProps<"Scan">): ReactNode {
 	const { vehicleId, type } = route.params;
 	const vehicle = useVehicle(vehicleId);
 	const { scanState, restartScan, cancelScan } = useScan({
 		vehicleId,
 		createStore: (context) => createCodeScanStore(context, type),
-		onFinish: (scan) => navigation.popTo("CodeResults", { vehicleId: scan.vehicleId }),
+		onFinish: (scan) => navigation.popTo(RESULT_ROUTES[type], { vehicleId: scan.vehicleId }),
 	});
 
 	if (!vehicle) return null;

@@ -3,6 +3,8 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import type { ReactNode } from "react";
 import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
 import { useBatteryVoltagePolling } from "@/components/adapter/useBatteryVoltagePolling";
+import { CurrentFixCheckCard } from "@/components/fixCheck/CurrentFixCheckCard";
+import { FailingModulesBanner } from "@/components/modules/FailingModulesBanner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { RoundButton } from "@/components/ui/RoundButton";
@@ -15,6 +17,12 @@ import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
 import { CodesTile } from "./components/CodesTile";
 import { HeadlineBanner } from "./components/HeadlineBanner";
+import { HistoryTile } from "./components/HistoryTile";
+import { LiveDataTile } from "./components/LiveDataTile";
+import { ModulesTile } from "./components/ModulesTile";
+import { ReadinessTile } from "./components/ReadinessTile";
+import { SelfTestsTile } from "./components/SelfTestsTile";
+import { UsedCarTile } from "./components/UsedCarTile";
 
 export function VehicleDashboardScreen({ navigation, route }: StackScreenProps<"VehicleDashboard">): ReactNode {
 	const { vehicleId } = route.params;
@@ -44,8 +52,16 @@ export function VehicleDashboardScreen({ navigation, route }: StackScreenProps<"
 		>
 			<VehicleIllustration paintColor={vehicle.paintColor} />
 			<HeadlineBanner vehicle={vehicle} />
+			<FailingModulesBanner vehicle={vehicle} />
+			<CurrentFixCheckCard vehicle={vehicle} />
 			<Row wrap gap={10} align="stretch">
 				<CodesTile vehicle={vehicle} />
+				<ReadinessTile vehicle={vehicle} />
+				<LiveDataTile vehicle={vehicle} />
+				<ModulesTile vehicle={vehicle} />
+				<SelfTestsTile vehicle={vehicle} />
+				<UsedCarTile vehicle={vehicle} />
+				<HistoryTile vehicle={vehicle} />
 			</Row>
 		</Screen>
 	);

@@ -4,6 +4,9 @@ import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { buildFailureReport, buildModuleScanDocument } from "@/domain/modules/moduleDocuments";
 import { evaluateReadiness } from "@/domain/readiness/readiness";
 import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
+import { buildMechanicReport } from "@/domain/reports/mechanicReport";
+import { buildCodeScanDocument } from "@/domain/reports/reportDocuments";
+import { renderReportHtml } from "@/domain/reports/reportHtml";
 import { buildUsedCarDocument } from "@/domain/usedCar/usedCarDocument";
 import { createBackup } from "@/storage/backup/createBackup";
 import { createCodeScanStore } from "@/stores/codeScanStore";
@@ -49,11 +52,17 @@ function listExports({ storage, catalog, settingsStore }, scan) {
 	const codeScan = storage.codeScans.findLatest(vehicle.id);
 	const settings = settingsStore.getState();
 	const logLines = listLogLines(storage);
+	const diagnosis = diagnoseScan(codeScan, catalog, vehicle);
+	const readiness = evaluateReadiness(codeScan, vehicle);
 	return [
+		renderReportHtml(
+			buildMechanicReport({ vehicle, diagnosis, readiness, moduleScans: [scan], preferences: settings }),
+		),
+		...Object.values(buildCodeScanDocument(diagnosis, vehicle, settings)),
 		...Object.values(buildFailureReport(scan, vehicle)),
 		...Object.values(buildModuleScanDocument(scan, vehicle)),
-		...Object.values(buildReadinessDocument(evaluateReadiness(codeScan, vehicle), vehicle, settings)),
-		...Object.values(buildUsedCarDocument(diagnoseScan(codeScan, catalog, vehicle), vehicle, settings)),
+		...Object.values(buildReadinessDocument(readiness, vehicle, settings)),
+		...Object.values(buildUsedCarDocument(diagnosis, vehicle, settings)),
 		[...streamLogText(logLines)].join(""),
 		formatClipboardText(logLines),
 		createBackup(storage, new Date()).chunks.join(""),

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { FailingModulesBadge } from "@/components/modules/FailingModulesBadge";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Flex";
@@ -36,6 +37,7 @@ export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress():
 				) : (
 					<Badge tone="neutral" label={t("urgency.notScanned.title")} />
 				)}
+				<FailingModulesBadge vehicle={vehicle} />
 			</Row>
 		</Card>
 	);
