@@ -33,6 +33,9 @@ import { VehicleEditScreen } from "@/features/vehicle/VehicleEditScreen";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
+/** On iOS 26, swiping back from anywhere on the screen would compete with dragging a chart. */
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function StackNavigator(): ReactNode {
@@ -52,9 +55,9 @@ export function StackNavigator(): ReactNode {
 			<Stack.Screen name="Readiness" component={ReadinessScreen} />
 			<Stack.Screen name="DriveGuide" component={DriveGuideScreen} />
 			<Stack.Screen name="UsedCarCheck" component={UsedCarCheckScreen} />
-			<Stack.Screen name="LiveData" component={LiveDataScreen} />
+			<Stack.Screen name="LiveData" component={LiveDataScreen} options={CHART_SCREEN_OPTIONS} />
 			<Stack.Screen name="SensorPicker" component={SensorPickerScreen} />
-			<Stack.Screen name="Recording" component={RecordingScreen} />
+			<Stack.Screen name="Recording" component={RecordingScreen} options={CHART_SCREEN_OPTIONS} />
 			<Stack.Screen name="ModuleScan" component={ModuleScanScreen} />
 			<Stack.Screen name="ModuleResults" component={ModuleResultsScreen} />
 			<Stack.Screen name="FailureReport" component={FailureReportScreen} />

@@ -1,7 +1,7 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, ScrollView, useWindowDimensions } from "react-native";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/i18n";
@@ -13,20 +13,22 @@ import { IconTile } from "./Icon";
 import { Text } from "./Text";
 
 const DIALOG_MARGIN = 12;
+const PANEL_PADDING = 20;
 
 interface DialogProps {
 	icon: LucideIcon;
 	tone: Tone;
 	title: string;
 	message: string;
-	/** Further content, then the buttons. */
-	children: ReactNode;
+	/** The buttons, which stay visible while the content scrolls. */
+	actions: ReactNode;
+	children?: ReactNode;
 	/** Called for Android's back button and the screen reader's escape gesture. */
 	onClose(): void;
 }
 
 /** A modal question that is open while it is mounted. */
-export function Dialog({ icon, tone, title, message, children, onClose }: DialogProps): ReactNode {
+export function Dialog({ icon, tone, title, message, actions, children, onClose }: DialogProps): ReactNode {
 	const styles = useThemedStyles(themedStyles);
 	const insets = useSafeAreaInsets();
 	const { width, height } = useWindowDimensions();
@@ -56,6 +58,7 @@ export function Dialog({ icon, tone, title, message, children, onClose }: Dialog
 								</AlertDialog.Description>
 								{children}
 							</ScrollView>
+							<View style={styles.actions}>{actions}</View>
 						</Animated.View>
 					</AlertDialog.Content>
 				</AlertDialog.Overlay>
@@ -80,10 +83,17 @@ export function ConfirmDialog({
 	...content
 }: ConfirmDialogProps): ReactNode {
 	return (
-		<Dialog {...content} tone="danger" onClose={onCancel}>
-			<Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
-			<Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
-		</Dialog>
+		<Dialog
+			{...content}
+			tone="danger"
+			actions={
+				<>
+					<Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+					<Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+				</>
+			}
+			onClose={onCancel}
+		/>
 	);
 }
 
@@ -93,5 +103,6 @@ const themedStyles = createThemedStyles(({ colors }) => ({
 	overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "flex-end" },
 	scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
 	panel: { overflow: "hidden", borderRadius: RADII.sheet, backgroundColor: colors.card },
-	content: { gap: LAYOUT.gap, padding: 20 },
+	content: { gap: LAYOUT.gap, padding: PANEL_PADDING, paddingBottom: 4 },
+	actions: { gap: 10, padding: PANEL_PADDING, paddingTop: LAYOUT.gap },
 }));

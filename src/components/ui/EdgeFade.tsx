@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { useTheme } from "@/theme/useTheme";
 
-const FADE_HEIGHT = 14;
+const FADE_HEIGHT = 12;
 
 /** Fades the screen's background out beyond one edge of its parent, over the content that scrolls past. */
 export function EdgeFade({ edge }: { edge: "top" | "bottom" }): ReactNode {

@@ -78,7 +78,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 
 const themedStyles = createThemedStyles(({ colors }) => ({
 	screen: { flex: 1, backgroundColor: colors.background },
-	header: { zIndex: 1, flexDirection: "row", alignItems: "center", gap: 8 },
+	header: { zIndex: 1, flexDirection: "row", alignItems: "center", gap: 8, paddingBottom: 4 },
 	headerLeft: {
 		flexShrink: 1,
 		minWidth: LAYOUT.headerButtonSize,

@@ -33,6 +33,6 @@ export function ScreenTitle({ title, overline, subtitle }: ScreenTitleProps): Re
 }
 
 const styles = StyleSheet.create({
-	container: { paddingHorizontal: 4, paddingTop: 14 },
+	container: { paddingHorizontal: 4, paddingTop: 12 },
 	subtitle: { paddingTop: 4 },
 });

@@ -16,7 +16,7 @@ small { display: block; font-size: 9pt; }
 .row > div { display: flex; align-items: baseline; justify-content: space-between; gap: 12pt; }
 .value { flex-shrink: 0; max-width: 60%; font-weight: 600; text-align: right; }
 .badge { padding: 1.5pt 8pt; border-radius: 9pt; }
-.compact { break-inside: avoid; }
+section + section { break-inside: avoid; }
 .compact > div { display: grid; grid-template-columns: 1fr 1fr; column-gap: 24pt; }
 .fixNow { color: #C4281C; background: #FCE8E6; }
 .fixSoon { color: #8A5200; background: #FFF1D6; }

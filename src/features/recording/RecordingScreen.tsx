@@ -31,7 +31,7 @@ export function RecordingScreen({ navigation, route }: StackScreenProps<"Recordi
 			headerRight={
 				<RoundButton icon={Trash} label={t("recordings.delete.action")} onPress={() => setIsConfirmingDeletion(true)} />
 			}
-			footer={<ExportCsvButton recording={recording} vehicleName={vehicleName} />}
+			footer={<ExportCsvButton recording={recording} vehicle={vehicle} />}
 		>
 			{recording.status === "interrupted" && (
 				<Banner

@@ -18,7 +18,6 @@ export const recordings = {
 	empty: { title: "No readings", message: "There is nothing to chart in this recording." },
 	exportCsv: "Export CSV",
 	csv: {
-		fileName: "{{vehicleName}} recording {{dateTime}}",
 		time: "Time (s)",
 		note: "Note",
 		start: "{{vehicleName}}, recorded {{dateTime}}",

@@ -23,10 +23,9 @@ export function BackupDialogs({ store }: { store: BackupStore }): ReactNode {
 					tone="warning"
 					title={t(`backup.backupFailure.${state.failure}.title`)}
 					message={t(`backup.backupFailure.${state.failure}.message`, { limitMb: MAX_BACKUP_SIZE_MB })}
+					actions={<Button variant="secondary" label={t("common.close")} onPress={store.dismissOutcome} />}
 					onClose={store.dismissOutcome}
-				>
-					<Button variant="secondary" label={t("common.close")} onPress={store.dismissOutcome} />
-				</Dialog>
+				/>
 			);
 		case "restoreFinished":
 			return <RestoreResultDialog result={state.result} onClose={store.dismissOutcome} />;
@@ -39,11 +38,14 @@ export function BackupDialogs({ store }: { store: BackupStore }): ReactNode {
 					message={t("backup.nothingChanged", {
 						reason: t(`backup.restoreFailure.${state.failure}.message`, { limitMb: MAX_BACKUP_SIZE_MB }),
 					})}
+					actions={
+						<>
+							<Button label={t("backup.chooseAnotherFile")} onPress={store.startRestore} />
+							<Button variant="secondary" label={t("common.close")} onPress={store.dismissOutcome} />
+						</>
+					}
 					onClose={store.dismissOutcome}
-				>
-					<Button label={t("backup.chooseAnotherFile")} onPress={store.startRestore} />
-					<Button variant="secondary" label={t("common.close")} onPress={store.dismissOutcome} />
-				</Dialog>
+				/>
 			);
 		default:
 			return null;
@@ -63,10 +65,13 @@ function OmissionsDialog({ backup, store }: { backup: Backup; store: BackupStore
 			tone="warning"
 			title={t(`backup.omission.${mainOmission}.title`)}
 			message={paragraphs.filter(Boolean).join("\n\n")}
+			actions={
+				<>
+					<Button label={t(`backup.omission.${mainOmission}.confirm`)} onPress={() => store.confirmBackup(backup)} />
+					<Button variant="secondary" label={t("common.cancel")} onPress={store.dismissOutcome} />
+				</>
+			}
 			onClose={store.dismissOutcome}
-		>
-			<Button label={t(`backup.omission.${mainOmission}.confirm`)} onPress={() => store.confirmBackup(backup)} />
-			<Button variant="secondary" label={t("common.cancel")} onPress={store.dismissOutcome} />
-		</Dialog>
+		/>
 	);
 }

@@ -27,6 +27,7 @@ export function RestoreResultDialog({ result, onClose }: { result: RestoreResult
 			{...STATUS_APPEARANCE[status]}
 			title={t(`backup.result.${status}.title`)}
 			message={t(`backup.result.${status}.message`)}
+			actions={<Button label={status === "storageFull" ? t("common.close") : t("common.done")} onPress={onClose} />}
 			onClose={onClose}
 		>
 			{addedTypes.length > 0 && (
@@ -42,7 +43,6 @@ export function RestoreResultDialog({ result, onClose }: { result: RestoreResult
 					</RowGroup>
 				</Section>
 			)}
-			<Button label={status === "storageFull" ? t("common.close") : t("common.done")} onPress={onClose} />
 		</Dialog>
 	);
 }

@@ -41,6 +41,17 @@ export function ClearDialog({
 			tone="warning"
 			title={t("clear.dialog.title")}
 			message={t("clear.dialog.message", { distance: t(`clear.dialog.distance.${distanceUnit}`) })}
+			actions={
+				<>
+					<Button
+						variant="destructive"
+						label={t("clear.action")}
+						isDisabled={!isClearPermitted(checks)}
+						onPress={onConfirm}
+					/>
+					<Button variant="secondary" label={t("clear.dialog.keep")} onPress={onCancel} />
+				</>
+			}
 			onClose={onCancel}
 		>
 			<Row wrap gap={6}>
@@ -58,13 +69,6 @@ export function ClearDialog({
 				</Text>
 			)}
 			<ClearChecklist checks={checks} onChangeReadyOff={onChangeReadyOff} />
-			<Button
-				variant="destructive"
-				label={t("clear.action")}
-				isDisabled={!isClearPermitted(checks)}
-				onPress={onConfirm}
-			/>
-			<Button variant="secondary" label={t("clear.dialog.keep")} onPress={onCancel} />
 		</Dialog>
 	);
 }

@@ -20,10 +20,13 @@ export function RecordingGuard(): ReactNode {
 			tone="primary"
 			title={t("liveData.recorder.leave.title")}
 			message={t("liveData.recorder.leave.message")}
+			actions={
+				<>
+					<Button label={t("liveData.recorder.leave.confirm")} onPress={() => navigation.dispatch(blockedAction)} />
+					<Button variant="secondary" label={t("liveData.recorder.leave.cancel")} onPress={closeDialog} />
+				</>
+			}
 			onClose={closeDialog}
-		>
-			<Button label={t("liveData.recorder.leave.confirm")} onPress={() => navigation.dispatch(blockedAction)} />
-			<Button variant="secondary" label={t("liveData.recorder.leave.cancel")} onPress={closeDialog} />
-		</Dialog>
+		/>
 	);
 }

@@ -1,35 +1,21 @@
 import Share from "lucide-react-native/icons/share";
 import { type ReactNode, useState } from "react";
-import { useSharing } from "@/components/sharing/useSharing";
+import { useRecordingExport } from "@/components/sharing/useRecordingExport";
 import { Button } from "@/components/ui/Button";
 import type { Recording } from "@/domain/recording/recording";
-import { generateRecordingCsv } from "@/domain/recording/recordingCsv";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { waitForMs } from "@/lib/abort";
-import { formatDateTime } from "@/lib/dateFormat";
-import { useAppContext, useSettings } from "@/stores/hooks";
-import { streamRecordingChunks } from "@/stores/liveData/savedRecordings";
 
-export function ExportCsvButton({ recording, vehicleName }: { recording: Recording; vehicleName: string }): ReactNode {
-	const { storage } = useAppContext();
-	const preferences = useSettings();
-	const { shareTextFile } = useSharing();
+export function ExportCsvButton({ recording, vehicle }: { recording: Recording; vehicle: Vehicle }): ReactNode {
+	const exportRecording = useRecordingExport();
 	const [isExporting, setIsExporting] = useState(false);
 
 	async function exportCsv(): Promise<void> {
 		setIsExporting(true);
 		// Lets the spinner render before the file is written, which blocks the JavaScript thread.
 		await waitForMs(0);
-		await shareTextFile({
-			baseName: t("recordings.csv.fileName", { vehicleName, dateTime: formatDateTime(recording.startedAt) }),
-			extension: "csv",
-			chunks: generateRecordingCsv({
-				recording,
-				chunks: streamRecordingChunks(storage, recording),
-				vehicleName,
-				preferences,
-			}),
-		});
+		await exportRecording(recording, vehicle);
 		setIsExporting(false);
 	}
 
