@@ -1,6 +1,6 @@
 import type { Catalog, CodeInfo, VehicleCriteria } from "@/domain/catalog/codeInfo";
 import { CODE_KINDS, type CodeKind, type CodeReading, type FreezeFrame } from "./codeScan";
-import { resolveUrgency, URGENCY_ORDER, type UrgencyResolution } from "./urgency";
+import { resolveUrgency, URGENCY_ORDER, type Urgency, type UrgencyResolution } from "./urgency";
 
 export interface RatedCode extends UrgencyResolution {
 	code: string;
@@ -31,4 +31,13 @@ export function rateCodes(reading: CodeReading, catalog: Catalog, vehicle: Vehic
 /** A code that is only permanent is not a current fault: the car erases it once its own test passes. */
 export function isAwaitingRetest({ kinds }: RatedCode): boolean {
 	return kinds.length === 1 && kinds[0] === "permanent";
+}
+
+/** Counts the current faults of each urgency that has any, most serious first. */
+export function countByUrgency(codes: RatedCode[]): { urgency: Urgency; count: number }[] {
+	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
+	return URGENCY_ORDER.map((urgency) => ({
+		urgency,
+		count: activeCodes.filter((code) => code.urgency === urgency).length,
+	})).filter(({ count }) => count > 0);
 }

@@ -31,8 +31,8 @@ export const vehicle = {
 		usFederal: "US federal",
 		california: "California",
 		hint: {
-			general: "One of the car's self-checks may be unfinished.",
-			usFederal: "One self-check may be unfinished, or two on cars from before 2001.",
+			general: "One of the car's readiness checks may be unfinished.",
+			usFederal: "One readiness check may be unfinished, or two on cars from before 2001.",
 			california: "Stricter: on most cars only the fuel vapour check may be unfinished, and a permanent code fails.",
 		},
 	},
