@@ -131,7 +131,7 @@ describe("referential integrity", () => {
 });
 
 describe("wording", () => {
-	it("leaves no slot or stray space in any text", () => {
+	it("leaves no slot, stray space or stray comma in any text", () => {
 		const texts = allInfos.flatMap(({ title, explanation, symptoms, firstCheck }) => [
 			title,
 			explanation,
@@ -139,7 +139,7 @@ describe("wording", () => {
 			firstCheck.text,
 		]);
 
-		expect(texts.filter((text) => /[{}]| [ .,)]/.test(text))).toEqual([]);
+		expect(texts.filter((text) => /[{}]| [ .,)]|,\./.test(text))).toEqual([]);
 	});
 
 	it.each([

@@ -1,6 +1,6 @@
 import type { SearchVocabulary } from "./catalogSchema";
 
-/** One reading of a query. Each string is a substring to look for in normalised text. */
+/** One interpretation of a query. Each string is a substring to look for in normalised text. */
 export interface SearchQuery {
 	terms: string[];
 	phrase: string;
@@ -19,7 +19,7 @@ export function normalizeSearchText(text: string): string {
 	return ` ${text.toLowerCase()} `.replace(/[^a-z0-9 ]/g, " ");
 }
 
-/** Returns a function that reads a query in the catalogue's own terms and, if that differs, also as typed. */
+/** Returns a function that interprets a query in the catalogue's own terms and, if that differs, also as typed. */
 export function createQueryParser({ synonyms, ignoredWords }: SearchVocabulary): (text: string) => SearchQuery[] {
 	const termsBySynonym = new Map(
 		Object.entries(synonyms).flatMap(([term, phrases]) => phrases.map((phrase) => [phrase, term] as const)),
@@ -37,8 +37,8 @@ export function createQueryParser({ synonyms, ignoredWords }: SearchVocabulary):
 		const typedWords = splitWords(normalizeSearchText(text));
 		const translatedText = replaceSynonyms(typedWords.join(" "));
 		const translatedWords = splitWords(translatedText).filter((word) => !ignoredWords.includes(word));
-		const readings = translatedWords.join() === typedWords.join() ? [typedWords] : [translatedWords, typedWords];
-		return readings.filter((words) => words.length > 0).map(buildQuery);
+		const wordLists = translatedWords.join() === typedWords.join() ? [typedWords] : [translatedWords, typedWords];
+		return wordLists.filter((words) => words.length > 0).map(buildQuery);
 	};
 }
 
