@@ -1,11 +1,13 @@
+import type { KeyValueStore } from "@/services/keyValueStore";
+
 /** A record's location. `ownerId` is usually a vehicle ID, and `sortKey` orders that owner's records. */
 export interface RecordKey {
 	ownerId: string;
 	sortKey: string;
 }
 
-/** The keys of one repository, held in memory so that a query does not list every key in MMKV. */
-export interface KeyIndex {
+/** The keys of one repository. */
+interface KeyIndex {
 	addKey(key: RecordKey): void;
 	removeKey(key: RecordKey): void;
 	/** Ascending by `sortKey`. */
@@ -22,7 +24,8 @@ export function parseStorageKey(storageKey: string): RecordKey {
 	return { ownerId, sortKey };
 }
 
-export function createKeyIndex(initialKeys: RecordKey[]): KeyIndex {
+/** Caches the keys in memory, so that a query does not list every key in MMKV. */
+export function createKeyIndex(repositoryName: string, storageKeys: string[]): KeyIndex {
 	const sortKeysByOwnerId = new Map<string, Set<string>>();
 
 	function addKey({ ownerId, sortKey }: RecordKey): void {
@@ -30,7 +33,9 @@ export function createKeyIndex(initialKeys: RecordKey[]): KeyIndex {
 		sortKeysByOwnerId.set(ownerId, sortKeys.add(sortKey));
 	}
 
-	initialKeys.forEach(addKey);
+	for (const storageKey of storageKeys) {
+		if (storageKey.startsWith(`${repositoryName}/`)) addKey(parseStorageKey(storageKey));
+	}
 
 	return {
 		addKey,
@@ -39,5 +44,16 @@ export function createKeyIndex(initialKeys: RecordKey[]): KeyIndex {
 		},
 		listKeys: (ownerId) => [...(sortKeysByOwnerId.get(ownerId) ?? [])].sort().map((sortKey) => ({ ownerId, sortKey })),
 		listOwnerIds: () => [...sortKeysByOwnerId.keys()],
+	};
+}
+
+/** Lists the keys of `keyValueStore` for each query, so that memory use does not grow with the record count. */
+export function createUncachedKeyIndex(repositoryName: string, keyValueStore: KeyValueStore): KeyIndex {
+	const readKeyIndex = (): KeyIndex => createKeyIndex(repositoryName, keyValueStore.getAllKeys());
+	return {
+		addKey: () => {},
+		removeKey: () => {},
+		listKeys: (ownerId) => readKeyIndex().listKeys(ownerId),
+		listOwnerIds: () => readKeyIndex().listOwnerIds(),
 	};
 }

@@ -53,6 +53,10 @@ function getEventKey({ vehicleId, startedAt, id }: VehicleEvent): RecordKey {
 	return { ownerId: vehicleId, sortKey: `${startedAt}_${id}` };
 }
 
+function getChunkKey({ vehicleId, recordingId, index }: RecordingChunk): RecordKey {
+	return { ownerId: vehicleId, sortKey: `${recordingId}_${formatSortableIndex(index)}` };
+}
+
 function formatSortableIndex(index: number): string {
 	return String(index).padStart(INDEX_DIGIT_COUNT, "0");
 }
@@ -83,10 +87,10 @@ export function createRepositories(dependencies: RepositoryDependencies): Reposi
 			getSingletonKey(vehicleId),
 		),
 		recordings: defineRepository("recording", recordingSchema, getEventKey),
-		recordingChunks: defineRepository("recordingChunk", recordingChunkSchema, ({ vehicleId, recordingId, index }) => ({
-			ownerId: vehicleId,
-			sortKey: `${recordingId}_${formatSortableIndex(index)}`,
-		})),
+		recordingChunks: createRepository(
+			{ name: "recordingChunk", schema: recordingChunkSchema, getKey: getChunkKey, areKeysCached: false },
+			dependencies,
+		),
 		logBatches: defineRepository("logBatch", logBatchSchema, ({ vehicleId, index }) => ({
 			ownerId: vehicleId ?? APP_OWNER_ID,
 			sortKey: formatSortableIndex(index),

@@ -88,6 +88,15 @@ describe("queries", () => {
 
 		expect(chunks.map(({ index }) => index)).toEqual([1, 2, 10]);
 	});
+
+	it("caches no key of a recording chunk", () => {
+		const { storage, reopenStorage } = createStorageFixture();
+		storage.recordingChunks.save(buildRecordingChunk(buildRecording({ vehicleId: vehicle.id }), []));
+
+		reopenStorage().recordingChunks.removeAll();
+
+		expect(storage.recordingChunks.count(vehicle.id)).toBe(0);
+	});
 });
 
 describe.each([
@@ -132,7 +141,7 @@ describe.each([
 		expect(storage.countUnreadable()).toBe(0);
 	});
 
-	it("stays in place when there is no space to preserve it", () => {
+	it("is not overwritten when there is no space to preserve it", () => {
 		const { storage, getEntries, limitWrites } = createStorageFixture(entries);
 		limitWrites(0);
 

@@ -1,13 +1,15 @@
 import type { z } from "zod";
 import type { KeyValueStore } from "@/services/keyValueStore";
-import { createKeyIndex, formatStorageKey, parseStorageKey, type RecordKey } from "./keyIndex";
+import { createKeyIndex, createUncachedKeyIndex, formatStorageKey, type RecordKey } from "./keyIndex";
 import { parseRecord, serializeRecord } from "./recordFormat";
 
-export interface RepositoryDefinition<Item> {
+interface RepositoryDefinition<Item> {
 	/** The first segment of each storage key. */
 	name: string;
 	schema: z.ZodType<Item>;
 	getKey(record: Item): RecordKey;
+	/** False for records that are numerous and rarely queried. `retainInMemory` then has no effect. */
+	areKeysCached?: boolean;
 }
 
 export interface RepositoryDependencies {
@@ -45,15 +47,15 @@ export interface Repository<Item> {
 	/** The records of every owner, each owner's newest first, uncached. */
 	streamAll(): Iterable<Item>;
 	count(ownerId: string): number;
-	/** The number of unreadable records that queries have met so far. */
+	/** The number of unreadable records that queries have encountered so far. */
 	countUnreadable(): number;
 }
 
 export function createRepository<Item>(
-	{ name, schema, getKey }: RepositoryDefinition<Item>,
+	{ name, schema, getKey, areKeysCached = true }: RepositoryDefinition<Item>,
 	{ keyValueStore, storageKeys, isOwnerRemoved, onChange, onWriteFailure }: RepositoryDependencies,
 ): Repository<Item> {
-	const keyIndex = createKeyIndex(storageKeys.filter((key) => key.startsWith(`${name}/`)).map(parseStorageKey));
+	const keyIndex = areKeysCached ? createKeyIndex(name, storageKeys) : createUncachedKeyIndex(name, keyValueStore);
 	const recordCache = new Map<string, Item | null>();
 	const unreadableKeys = new Set<string>();
 
@@ -145,7 +147,11 @@ export function createRepository<Item>(
 		},
 		remove: (record) => removeKeys([getKey(record)]),
 		removeByOwner: (ownerId, sortKeyPrefix) => removeKeys(listKeysByPrefix(ownerId, sortKeyPrefix)),
-		removeAll: () => removeKeys(listAllKeys()),
+		removeAll: () => {
+			recordCache.clear();
+			unreadableKeys.clear();
+			removeKeys(listAllKeys());
+		},
 		isStored: (record) => readRecord(getKey(record)) !== null,
 		findLatest: (ownerId) => listRecords(ownerId, () => true)[0] ?? null,
 		findById: (ownerId, id) => {

@@ -37,6 +37,15 @@ describe.each([
 		expect(storage.codeScans.listAll()).toEqual([]);
 	});
 
+	it("stops reporting an unreadable recording chunk", () => {
+		const { storage } = createStorageFixture({ [`recordingChunk/${vehicle.id}/0`]: "unreadable" });
+		storage.recordingChunks.listAll();
+
+		removeVehicle(storage);
+
+		expect(storage.countUnreadable()).toBe(0);
+	});
+
 	it("notifies the listeners once", () => {
 		const { storage } = createStorageFixture();
 		seedHistory(storage, vehicle);

@@ -37,7 +37,7 @@ export function createStorage(keyValueStore: KeyValueStore): Storage {
 	});
 	const repositoryList: Repository<unknown>[] = Object.values(repositories);
 
-	/** A restore, or adding the same model again, brings a removed owner back. */
+	/** Enables writes for a removed owner again, after a restore or when a new vehicle has the same VIN pattern. */
 	function saveVehicle(vehicle: Vehicle): boolean {
 		for (const ownerId of listOwnerIds(vehicle)) removedOwnerIds.delete(ownerId);
 		return repositories.vehicles.save(vehicle);
@@ -45,7 +45,7 @@ export function createStorage(keyValueStore: KeyValueStore): Storage {
 
 	function removeOwner(ownerId: string): void {
 		removedOwnerIds.add(ownerId);
-		// The vehicle goes last, so that an interrupted deletion leaves no record without its owner.
+		// The vehicle is removed last, so that an interrupted deletion leaves no record without its owner.
 		for (const repository of [...repositoryList].reverse()) repository.removeByOwner(ownerId);
 		// Preserved copies of unreadable records are in no repository.
 		for (const storageKey of keyValueStore.getAllKeys()) {

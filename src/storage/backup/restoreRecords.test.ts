@@ -57,7 +57,7 @@ it("recovers an unreadable record and preserves the unreadable value", async () 
 	expect(Object.values(getEntries())).toContain("unreadable");
 });
 
-it("brings everything back after clearAll, without a relaunch", async () => {
+it("restores every record after clearAll, without a relaunch", async () => {
 	const { storage, getEntries } = createStorageFixture(source.getEntries());
 	storage.clearAll();
 
