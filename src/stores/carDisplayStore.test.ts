@@ -1,5 +1,6 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { buildCodeScan, buildReading, buildVehicle } from "@/test/builders";
+import { buildClearRecord } from "@/test/fixCheckBuilders";
 import { createTestContext, createTestServices } from "@/test/testContext";
 import { startHeadlessCarDisplay } from "./carDisplayStore";
 
@@ -52,6 +53,15 @@ it("updates a connected car when a scan is saved", async () => {
 	await flushPromises();
 
 	expect(controls.getHeadUnitRows()).toContainEqual(FAULT_ROW);
+});
+
+it("follows a clear of its vehicle", () => {
+	const { carDisplayStore, storage, lastScannedVehicle } = createTwoVehicleContext();
+	const clearRecord = buildClearRecord({ vehicleId: lastScannedVehicle.id });
+
+	storage.clearRecords.save(clearRecord);
+
+	expect(carDisplayStore.getState().latestClear).toEqual(clearRecord);
 });
 
 it.each([

@@ -2,11 +2,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { buildCarDisplayRows, type CarDisplayRecords } from "@/domain/carDisplay/carDisplayRows";
 import { loadCatalog } from "@/domain/catalog/catalog";
-import { isEveryModuleCurrent } from "@/domain/modules/failingModules";
 import type { Settings } from "@/domain/settings/settings";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import type { Services } from "@/services/services";
-import { listOpenCodeScans } from "@/storage/queries";
+import { listCurrentModuleScans, listOpenCodeScans } from "@/storage/queries";
 import { createStorage, type Storage } from "@/storage/storage";
 import type { CoreContext } from "./appContext";
 import { createSettingsStore } from "./settingsStore";
@@ -49,7 +48,8 @@ function readRecords(storage: Storage, settings: Settings): CarDisplayRecords {
 	return {
 		vehicle,
 		codeScans: vehicle ? listOpenCodeScans(storage, vehicle.id) : [],
-		moduleScans: vehicle ? storage.moduleScans.list(vehicle.id, isEveryModuleCurrent) : [],
+		moduleScans: vehicle ? listCurrentModuleScans(storage, vehicle.id) : [],
+		latestClear: vehicle && storage.clearRecords.findLatest(vehicle.id),
 		preferences: { distanceUnit, temperatureUnit },
 	};
 }
@@ -72,6 +72,7 @@ function findLastScannedVehicle(storage: Storage): Vehicle | null {
 function areRecordsEqual(left: CarDisplayRecords, right: CarDisplayRecords): boolean {
 	return (
 		left.vehicle === right.vehicle &&
+		left.latestClear === right.latestClear &&
 		shallow(left.codeScans, right.codeScans) &&
 		shallow(left.moduleScans, right.moduleScans) &&
 		shallow(left.preferences, right.preferences)

@@ -1,5 +1,6 @@
-import { type FailingModule, isEveryModuleCurrent, listFailingModules } from "@/domain/modules/failingModules";
+import { type FailingModule, listFailingModules } from "@/domain/modules/failingModules";
 import type { ModuleScan } from "@/domain/modules/moduleScan";
+import { listCurrentModuleScans } from "@/storage/queries";
 import { useStorageQuery } from "./hooks";
 
 /** Returns the module scan `scanId` or, without one, the vehicle's latest. */
@@ -10,5 +11,5 @@ export function useModuleScan(vehicleId: string, scanId?: string): ModuleScan | 
 }
 
 export function useFailingModules(vehicleId: string): FailingModule[] {
-	return listFailingModules(useStorageQuery(({ moduleScans }) => moduleScans.list(vehicleId, isEveryModuleCurrent)));
+	return listFailingModules(useStorageQuery((storage) => listCurrentModuleScans(storage, vehicleId)));
 }

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
-import { buildModuleEntry } from "@/domain/modules/moduleEntries";
-import { describeFailingModules, getEntryTitle } from "@/domain/modules/moduleText";
+import { describeFailingModules, formatFailingSystems } from "@/domain/modules/moduleText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDay } from "@/lib/dateFormat";
@@ -18,13 +17,12 @@ export function FailingModulesBanner({ vehicle }: { vehicle: Vehicle }): ReactNo
 	const [latestFailure] = failingModules;
 	if (!latestFailure) return null;
 
-	const titles = new Set(failingModules.map(({ module }) => getEntryTitle(buildModuleEntry(module))));
 	return (
 		<Banner
 			tone="primary"
 			icon={MODULE_ICON}
 			title={describeFailingModules(failingModules)}
-			message={t("modules.failing.message", { systems: [...titles].join(", ") })}
+			message={t("modules.failing.message", { systems: formatFailingSystems(failingModules) })}
 			label={formatRelativeDay(latestFailure.scan.startedAt, currentDate)}
 			onPress={() => navigation.navigate("ModuleResults", { vehicleId: vehicle.id })}
 		/>

@@ -16,7 +16,14 @@ const failingAbsScan = buildAbsScan({ codes: [buildModuleCode()] });
 
 function getTextByTitle(overrides) {
 	const preferences = { distanceUnit: "kilometres", temperatureUnit: "celsius" };
-	const records = { vehicle: buildVehicle(), codeScans: [], moduleScans: [], preferences, ...overrides };
+	const records = {
+		vehicle: buildVehicle(),
+		codeScans: [],
+		moduleScans: [],
+		latestClear: null,
+		preferences,
+		...overrides,
+	};
 	return Object.fromEntries(buildCarDisplayRows(records, catalog).map(({ title, text }) => [title, text]));
 }
 
@@ -78,6 +85,14 @@ it("keeps earlier codes open, as a lower bound, after an interrupted scan", () =
 	expect(textByTitle["Open engine codes"]).toMatch(/^At least 2 codes/);
 });
 
+it("reports the emissions test as not known after a clear that no scan followed", () => {
+	const codeScans = [buildScan({}, { startedAt: "2026-03-01T09:00:00.000Z" })];
+
+	const textByTitle = getTextByTitle({ codeScans, latestClear: { startedAt: "2026-03-01T09:01:00.000Z" } });
+
+	expect(textByTitle["Emissions test"]).toMatch(/^Not known/);
+});
+
 it("gives no urgency to a code that is only permanent", () => {
 	const textByTitle = getTextByTitle({ codeScans: [buildScan({ permanent: ["P0420"] })] });
 
@@ -93,6 +108,13 @@ it.each([
 
 it("names a failing module of a vehicle that has no engine scan", () => {
 	expect(getTextByTitle({ moduleScans: [failingAbsScan] })["Other systems"]).toMatch(/^Failing: ABS and stability/);
+});
+
+it("names a system once when two of its modules are failing", () => {
+	const modules = ["7D1", "7E7"].map((requestId) => buildModuleResult({ requestId, codes: [buildModuleCode()] }));
+	const scan = buildModuleScan({ reading: buildModuleReading({ modules }) });
+
+	expect(getTextByTitle({ moduleScans: [scan] })["Other systems"]).toMatch(/^Failing: ABS and stability · /);
 });
 
 it("keeps a failing module that a later scan could not read", () => {

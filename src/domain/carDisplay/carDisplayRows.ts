@@ -3,13 +3,11 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import { type Diagnosis, diagnoseScan, type Headline, hasAllCodes } from "@/domain/codes/diagnosis";
 import { describeCodeCount, describeHeadline, getCodeTitle } from "@/domain/codes/diagnosisText";
 import { mergeOpenCodes } from "@/domain/codes/openCodes";
-import { isAwaitingRetest } from "@/domain/codes/ratedCode";
-import { URGENCY_ORDER } from "@/domain/codes/urgency";
+import { countByUrgency, isAwaitingRetest } from "@/domain/codes/ratedCode";
 import { listFailingModules } from "@/domain/modules/failingModules";
-import { buildModuleEntry } from "@/domain/modules/moduleEntries";
 import type { ModuleScan } from "@/domain/modules/moduleScan";
-import { describeModuleCodes, describeReadCount, getEntryTitle } from "@/domain/modules/moduleText";
-import { evaluateReadiness } from "@/domain/readiness/readiness";
+import { describeModuleCodes, describeReadCount, formatFailingSystems } from "@/domain/modules/moduleText";
+import { evaluateCurrentReadiness } from "@/domain/readiness/readiness";
 import { describeReadiness } from "@/domain/readiness/readinessText";
 import type { VehicleEvent } from "@/domain/scan/scan";
 import type { UnitPreferences } from "@/domain/settings/settings";
@@ -25,8 +23,8 @@ const ROW_NAMES = ["vehicle", "headline", "modules", "openCodes", "urgencyList",
 const MAX_LISTED_CODE_COUNT = 3;
 export const PHRASE_SEPARATOR = " · ";
 
-/** The phrases of each row, most important first, because the car truncates a row's text at its end. */
-type RowPhrases = Partial<Record<(typeof ROW_NAMES)[number], string[]>>;
+/** Each row's phrases, most important first, because the car truncates the end of a row. Null is "Not scanned". */
+type RowPhrases = Record<(typeof ROW_NAMES)[number], string[] | null>;
 
 export interface CarDisplayRow {
 	title: string;
@@ -42,6 +40,7 @@ export interface CarDisplayRecords {
 	codeScans: CodeScan[];
 	/** The scans that decide its failing modules, newest first. */
 	moduleScans: ModuleScan[];
+	latestClear: VehicleEvent | null;
 	preferences: UnitPreferences;
 }
 
@@ -49,7 +48,14 @@ export function buildCarDisplayRows(records: CarDisplayRecords, catalog: Catalog
 	const { vehicle, codeScans, moduleScans } = records;
 	const scan = mergeOpenCodes(codeScans);
 	const diagnosis = vehicle && scan && diagnoseScan(scan, catalog, vehicle);
-	const phrases = { ...describeDiagnosis(diagnosis, records), modules: describeModuleScans(moduleScans) };
+	const phrases: RowPhrases = {
+		vehicle: describeVehicle(vehicle, scan),
+		headline: diagnosis && describeBriefHeadline(diagnosis),
+		modules: describeModuleScans(moduleScans),
+		openCodes: diagnosis && describeOpenCodes(diagnosis),
+		urgencyList: diagnosis && describeUrgencyList(diagnosis),
+		readiness: describeCurrentReadiness(records),
+	};
 	return ROW_NAMES.map((name) => ({
 		title: t(`carDisplay.row.${name}`),
 		text: phrases[name]?.join(PHRASE_SEPARATOR) ?? t("carDisplay.notScanned"),
@@ -57,19 +63,21 @@ export function buildCarDisplayRows(records: CarDisplayRecords, catalog: Catalog
 	}));
 }
 
-function describeDiagnosis(diagnosis: Diagnosis | null, { vehicle, preferences }: CarDisplayRecords): RowPhrases {
-	if (!vehicle) return { vehicle: [t("carDisplay.noVehicle"), t("carDisplay.addWhenParked")] };
-	if (!diagnosis) return { vehicle: [getVehicleName(vehicle), t("carDisplay.scanWhenParked")] };
+function describeVehicle(vehicle: Vehicle | null, scan: CodeScan | null): string[] {
+	if (!vehicle) return [t("carDisplay.noVehicle"), t("carDisplay.addWhenParked")];
+	return [getVehicleName(vehicle), scan ? describeScanTime(scan) : t("carDisplay.scanWhenParked")];
+}
 
-	const { scan } = diagnosis;
-	const readiness = describeReadiness(evaluateReadiness(scan, vehicle), preferences);
-	return {
-		vehicle: [getVehicleName(vehicle), describeScanTime(scan)],
-		headline: describeBriefHeadline(diagnosis),
-		openCodes: describeOpenCodes(diagnosis),
-		urgencyList: describeUrgencyList(diagnosis),
-		readiness: [readiness.title, readiness.reason],
-	};
+function describeCurrentReadiness({
+	vehicle,
+	codeScans,
+	latestClear,
+	preferences,
+}: CarDisplayRecords): string[] | null {
+	const [latestScan] = codeScans;
+	if (!vehicle || !latestScan) return null;
+	const { title, reason } = describeReadiness(evaluateCurrentReadiness(latestScan, vehicle, latestClear), preferences);
+	return [title, reason];
 }
 
 /** Omits the phone's "safe to drive", which truncation would separate from its warning about a flashing light. */
@@ -85,12 +93,10 @@ function describeOpenCodes(diagnosis: Diagnosis): string[] {
 
 	const codeCount = describeCodeCount(diagnosis);
 	const phrases = [hasAllCodes(scan) ? codeCount : t("carDisplay.countAtLeast", { codeCount })];
-	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
-	for (const urgency of URGENCY_ORDER) {
-		const count = activeCodes.filter((code) => code.urgency === urgency).length;
-		if (count > 0) phrases.push(t("urgency.codeCount", { count, urgency: t(`urgency.name.${urgency}`) }));
+	for (const { urgency, count } of countByUrgency(codes)) {
+		phrases.push(t("urgency.codeCount", { count, urgency: t(`urgency.name.${urgency}`) }));
 	}
-	const retestCount = codes.length - activeCodes.length;
+	const retestCount = codes.filter(isAwaitingRetest).length;
 	if (retestCount > 0) phrases.push(t("urgency.awaitingRetestCount", { count: retestCount }));
 	return phrases;
 }
@@ -106,14 +112,14 @@ function describeUrgencyList({ scan, codes }: Diagnosis): string[] {
 	return omittedCount > 0 ? [...phrases, t("carDisplay.moreCodes", { count: omittedCount })] : phrases;
 }
 
-function describeModuleScans(scans: ModuleScan[]): string[] {
+function describeModuleScans(scans: ModuleScan[]): string[] | null {
 	const [latestScan] = scans;
-	if (!latestScan) return [t("carDisplay.notScanned")];
+	if (!latestScan) return null;
 
 	const failingModules = listFailingModules(scans);
 	const [latestFailure] = failingModules;
 	if (latestFailure) {
-		const names = failingModules.map(({ module }) => getEntryTitle(buildModuleEntry(module))).join(", ");
+		const names = formatFailingSystems(failingModules);
 		return [t("carDisplay.failingModules", { names }), describeScanTime(latestFailure.scan)];
 	}
 	const { reading } = latestScan;

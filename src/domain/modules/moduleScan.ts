@@ -5,7 +5,7 @@ import { scanMetadataSchema } from "@/domain/scan/scan";
 export const MODULE_SYSTEMS = ["abs", "srs", "steering", "transmission", "climate", "hybrid", "body"] as const;
 
 /** UDS by status mask, KWP by status, and Toyota's three variants of service 13. */
-export const READ_REQUESTS = ["190209", "190208", "1800FF00", "1381", "13B0", "1380"] as const;
+const READ_REQUESTS = ["190209", "190208", "1800FF00", "1381", "13B0", "1380"] as const;
 
 /** In order of precedence. "unknown" is a stored code whose current state the module did not report. */
 export const MODULE_CODE_STATUSES = ["failingNow", "unknown", "storedOnly"] as const;

@@ -1,6 +1,6 @@
 import { t } from "@/i18n";
 import { countFailingCodes, type FailingModule, isFailingNow } from "./failingModules";
-import { countReadSystems, type ModuleEntry } from "./moduleEntries";
+import { buildModuleEntry, countReadSystems, type ModuleEntry } from "./moduleEntries";
 import { MODULE_SYSTEMS, type ModuleCode, type ModuleExchange, type ModuleReading } from "./moduleScan";
 
 /** The failure types of SAE J2012 that have a plain meaning. Any other is shown only as its number. */
@@ -77,6 +77,11 @@ export function describeModuleCodes({ modules }: ModuleReading): string {
 /** Such as "2 module codes failing now". */
 export function describeFailingModules(failingModules: FailingModule[]): string {
 	return t("modules.failing.title", { count: countFailingCodes(failingModules) });
+}
+
+/** Such as "ABS and stability, Airbag". */
+export function formatFailingSystems(failingModules: FailingModule[]): string {
+	return [...new Set(failingModules.map(({ module }) => getEntryTitle(buildModuleEntry(module))))].join(", ");
 }
 
 /** Lists the requests and responses of each address. Addresses with identical traffic share one block. */
