@@ -23,8 +23,9 @@ export function SharedFileSheet({ file, onClose }: { file: SharedFile; onClose()
 }
 
 function FilePreview({ file: { name, content } }: { file: SharedFile }): ReactNode {
-	if (IS_BROWSER && name.endsWith(".pdf"))
+	if (IS_BROWSER && name.endsWith(".pdf")) {
 		return <iframe title={name} sandbox="" srcDoc={content} style={PAGE_STYLE} />;
+	}
 	return (
 		<>
 			{content.length > MAX_PREVIEW_LENGTH && (

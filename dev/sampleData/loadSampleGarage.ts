@@ -38,8 +38,9 @@ async function simulateHistory({ scenarioName, sessions, ...details }: SampleVeh
 	for (const [index, { ageDays, engineEcu, actions }] of sessions.entries()) {
 		if (engineEcu) simulator.swapVehicle(overrideEngineEcu(SCENARIOS[scenarioName], engineEcu));
 		const context = createAppContext(services);
-		for (const action of actions)
+		for (const action of actions) {
 			await SAMPLE_ACTIONS[action]({ context, vehicleId: details.id, car: simulator.vehicle });
+		}
 		context.connectionStore.disconnectAdapter();
 		backdateRecords(services.keyValueStore, ageDays - (sessions[index + 1]?.ageDays ?? 0));
 	}

@@ -4,7 +4,7 @@ import type { Ecu } from "../simulator/scenarios/scenario";
 import { SCENARIOS, type ScenarioName } from "../simulator/scenarios/scenarios";
 import type { SampleActionName } from "./sampleActions";
 
-export interface SampleSession {
+interface SampleSession {
 	ageDays: number;
 	/** Replaces the state of the car's engine ECU before `actions` run. */
 	engineEcu?: Ecu;

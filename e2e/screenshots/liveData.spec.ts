@@ -50,7 +50,7 @@ test("watching and recording", async ({ app, page }) => {
 
 	await app.runWithControls((controls) => controls.getActiveSimulator().plugIn());
 	await app.pressButton("Retry");
-	await app.pressButton("Long trim");
+	await app.pressButton("Long fuel trim");
 	await app.getText("High: running lean").waitFor();
 	await app.runWithControls((controls) => controls.setStorageFull(true));
 	await app.getText("Your phone is out of space").waitFor();
@@ -88,7 +88,7 @@ test("replaying", async ({ app }) => {
 	await app.saveScreenshot("recording-empty");
 });
 
-test("the sensors of a code, and then a car that has none", async ({ app, page }) => {
+test("the sensors of a code", async ({ app, page }) => {
 	const reading = buildReading({ stored: ["P0171"] });
 	await app.launchApp({
 		scenario: "misfire",
@@ -101,6 +101,13 @@ test("the sensors of a code, and then a car that has none", async ({ app, page }
 	await app.pressButton("Watch related sensors");
 	await page.waitForTimeout(5000);
 	await app.saveScreenshot("live-code");
+});
+
+test("a change to a car that has no sensors", async ({ app, page }) => {
+	await app.launchApp({ scenario: "misfire" });
+	await app.pressButton("Daily");
+	await app.pressButton("Live Data");
+	await app.getText("High: running lean").waitFor();
 
 	const ecus = [{ ...SCENARIOS.misfire.ecus[0], supportedPids: [0x01] }];
 	await page.evaluate(

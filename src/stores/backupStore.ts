@@ -1,16 +1,13 @@
 import { format } from "date-fns/format";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { t } from "@/i18n";
-import { waitForMs } from "@/lib/abort";
+import { waitForRender } from "@/lib/waitForRender";
 import { type Backup, createBackup } from "@/storage/backup/createBackup";
 import { type BackupRejection, readBackup } from "@/storage/backup/readBackup";
 import { type RestoreResult, restoreRecords } from "@/storage/backup/restoreRecords";
 import type { CoreContext } from "./appContext";
 
-/** Lets the spinner render before serialization blocks the JavaScript thread. */
-const RENDER_DELAY_MS = 50;
-
-export type BackupState =
+type BackupState =
 	| { phase: "idle" }
 	| { phase: "backingUp" }
 	/** `backup` lacks some records, and is shared only if the user accepts that. */
@@ -50,7 +47,7 @@ export function createBackupStore({ storage, services }: CoreContext): BackupSto
 	}
 
 	async function backUpStorage(): Promise<BackupState> {
-		await waitForMs(RENDER_DELAY_MS);
+		await waitForRender();
 		const backup = createBackup(storage, new Date());
 		if (backup === null) return { phase: "backupFailed", failure: "tooLarge" };
 		if (backup.areRecordingsOmitted || backup.unreadableCount > 0) return { phase: "confirmingOmissions", backup };

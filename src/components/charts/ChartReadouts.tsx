@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
-import { formatExtent, getSensorLabel } from "@/domain/liveData/sensorText";
+import { formatExtent, getShortSensorName } from "@/domain/liveData/sensorText";
 import { t } from "@/i18n";
 import { useSettings } from "@/stores/hooks";
 import { useIsNarrowLayout } from "@/theme/useIsNarrowLayout";
@@ -22,7 +22,7 @@ interface ChartReadoutsProps {
 export function ChartReadouts({ displays, hasStatusLine = false }: ChartReadoutsProps): ReactNode {
 	const settings = useSettings();
 	const isNarrow = useIsNarrowLayout();
-	const extentKey = isNarrow ? "liveData.reading.extent" : "liveData.reading.labelledExtent";
+	const extentKey = isNarrow ? "liveData.reading.extent" : "liveData.reading.labeledExtent";
 
 	return (
 		<Row gap={8} align="flex-start">
@@ -30,8 +30,8 @@ export function ChartReadouts({ displays, hasStatusLine = false }: ChartReadouts
 				const { sensor, extent, status } = display;
 				return (
 					<Column key={sensor.pid} accessible flex={1} gap={0} align={index === 0 ? "flex-start" : "flex-end"}>
-						<Text variant="label" color={getSeriesColor(index)}>
-							{getSensorLabel(sensor.pid)}
+						<Text variant="label" color={getSeriesColor(index)} align={index === 0 ? undefined : "right"}>
+							{getShortSensorName(sensor.pid)}
 						</Text>
 						<SensorValue {...display} isLarge={!isNarrow} />
 						{(hasStatusLine || !status) && (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { type ComposedGesture, Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import { type ComposedGesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { getTimeAtFraction, type TimeRange } from "@/domain/liveData/timeRange";
@@ -17,7 +17,6 @@ const AXIS_GAP = 2;
 const TIME_LABEL_FRACTIONS = [0, 0.5, 1];
 /** The axes have a fixed size. The readouts above the chart give its values in text of any size. */
 const MAX_AXIS_FONT_SCALE = 1.15;
-const DRAG_THRESHOLD = 8;
 
 interface SensorChartProps {
 	/** One or two. */
@@ -32,14 +31,6 @@ interface SensorChartProps {
 	period: string;
 	formatTime(timeMs: number): string;
 	createGesture(plotWidth: number): ComposedGesture | PanGesture;
-}
-
-/** Fails on a vertical drag, which leaves it to the screen's scroll view. Callbacks run on the JavaScript thread. */
-export function createHorizontalPan(): PanGesture {
-	return Gesture.Pan()
-		.runOnJS(true)
-		.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-		.failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
 }
 
 export function SensorChart({

@@ -21,9 +21,9 @@ function formatLogLine({ timestampMs, direction, text }: LogLine): string {
 	return `${lightFormat(timestampMs, "yyyy-MM-dd HH:mm:ss.SSS")} ${DIRECTION_MARKERS[direction]} ${text}\n`;
 }
 
-function formatHeader(extent: string): string {
+function formatHeader(lineCountText: string): string {
 	const heading = t("reports.documentHeading", { title: t("adapterLog.title") }).toUpperCase();
-	return `${heading}\n${extent}\n${t("adapterLog.exportLegend")}\n\n`;
+	return `${heading}\n${lineCountText}\n${t("adapterLog.exportLegend")}\n\n`;
 }
 
 /** Yields the export of `lines` in chunks, so that it is never one string. */
@@ -41,9 +41,9 @@ export function* streamLogText(lines: LogLine[]): Iterable<string> {
 export function formatClipboardText(lines: LogLine[]): string {
 	const latestLines = lines.slice(-MAX_CLIPBOARD_LINE_COUNT);
 	const total = describeLineCount(lines.length);
-	const extent =
+	const lineCountText =
 		latestLines.length === lines.length
 			? total
 			: t("adapterLog.latestLines", { formattedCount: formatNumber(latestLines.length), total });
-	return formatHeader(extent) + latestLines.map(formatLogLine).join("");
+	return formatHeader(lineCountText) + latestLines.map(formatLogLine).join("");
 }

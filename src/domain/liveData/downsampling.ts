@@ -38,8 +38,9 @@ function selectBucketIndexes(values: number[], startIndex: number, endIndex: num
 
 	const indexes: number[] = [];
 	for (let index = startIndex; index < endIndex; index += 1) {
-		if (index === minIndex || index === maxIndex || index === gapIndex || index === values.length - 1)
+		if (index === minIndex || index === maxIndex || index === gapIndex || index === values.length - 1) {
 			indexes.push(index);
+		}
 	}
 	return indexes;
 }

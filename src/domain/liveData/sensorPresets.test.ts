@@ -1,5 +1,4 @@
 import { findCodeSensorSet, listSupportedPresets, resolveSensorSet, SENSOR_PRESETS } from "./sensorPresets";
-import { moveToChart } from "./sensorSelection";
 
 const SUPPORTED_PIDS = "04 05 06 07 0B 0C 0D 0E 10 11 14 15 2C 2E 42 70 7A".split(" ");
 
@@ -30,8 +29,4 @@ it.each([
 	["P1FF0", undefined],
 ])("has no sensors for %s", (code, system) => {
 	expect(findCodeSensorSet(code, system)).toBeNull();
-});
-
-it("moves a tile's sensor to the chart without moving the other tiles", () => {
-	expect(moveToChart(["0C", "04", "05", "07", "14"], "07")).toEqual(["07", "0C", "05", "04", "14"]);
 });

@@ -1,7 +1,7 @@
 import type { VehicleSystem } from "@/domain/catalog/codeInfo";
 
 /** PIDs in display order. A nested list holds alternatives, of which the first supported one is used. */
-export type SensorSet = (string | string[])[];
+type SensorSet = (string | string[])[];
 
 const LOAD = "04";
 const RPM = "0C";

@@ -4,8 +4,6 @@ import type { Unit } from "@/domain/units/unit";
 import { t } from "@/i18n";
 import type { Extent } from "./series";
 
-/** The most characters that fit on one line of a tile. */
-const MAX_LABEL_LENGTH = 15;
 /** Fuel trims are corrections in either direction, so a positive one shows its sign. */
 const SIGNED_PIDS = ["06", "07", "08", "09", "55", "56", "57", "58"];
 
@@ -19,13 +17,9 @@ export function getSensorName(pid: string): string {
 	return t(`sensors.${pid}.name`, { defaultValue: pid });
 }
 
-function getShortSensorName(pid: string): string {
+/** Fits one line of a tile. */
+export function getShortSensorName(pid: string): string {
 	return t(`sensors.${pid}.shortName`, { defaultValue: pid });
-}
-
-export function getSensorLabel(pid: string): string {
-	const name = getSensorName(pid);
-	return name.length <= MAX_LABEL_LENGTH ? name : getShortSensorName(pid);
 }
 
 export function getDisplayUnitSymbol(unit: Unit, preferences: UnitPreferences): string {
@@ -50,9 +44,10 @@ export function formatExtent(
 	return { min: formatSensorValue(min, sensor, preferences), max: formatSensorValue(max, sensor, preferences) };
 }
 
-/** True when the sensor's names contain every word of `query`. */
+/** True when the sensor's names, or its workshop abbreviation such as "O2 B1S1", contain every word of `query`. */
 export function matchesSensorQuery(pid: string, query: string): boolean {
-	const names = `${getSensorName(pid)} ${getShortSensorName(pid)}`.toLowerCase();
+	const abbreviation = t(`sensors.${pid}.abbreviation`, { defaultValue: "" });
+	const names = `${getSensorName(pid)} ${getShortSensorName(pid)} ${abbreviation}`.toLowerCase();
 	return query
 		.toLowerCase()
 		.split(/[\s,-]+/)

@@ -16,7 +16,7 @@ export interface SeriesPyramid {
 	levels: { bucketMs: number; series: Series }[];
 }
 
-export interface PyramidBuilder {
+interface PyramidBuilder {
 	addSamples(sensorSamples: SensorSamples): void;
 	buildPyramid(): SeriesPyramid;
 }

@@ -25,7 +25,7 @@ describe("watching", () => {
 		await openLiveData();
 
 		expect(screen.getByRole("button", { name: "Coolant" })).toHaveTextContent(/^Coolant\d\d°CNormal$/);
-		expect(screen.getByRole("button", { name: "Long trim" })).toHaveTextContent(/\+1\d\.\d%High: running lean$/);
+		expect(screen.getByRole("button", { name: "Long fuel trim" })).toHaveTextContent(/\+1\d\.\d%High: running lean$/);
 	});
 
 	it("does not render the screen again for a sample", async () => {

@@ -2,7 +2,7 @@ import Gauge from "lucide-react-native/icons/gauge";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactNode } from "react";
 import { ConnectionProgress } from "@/components/adapter/ConnectionSteps";
-import { SensorTileGrid } from "@/components/charts/SensorTile";
+import { SensorTileGrid } from "@/components/charts/SensorTileGrid";
 import { ConnectionFailedScreen } from "@/components/scan/ConnectionFailedScreen";
 import { ScanningVehicle } from "@/components/scan/ScanningVehicle";
 import { Button } from "@/components/ui/Button";
@@ -39,8 +39,9 @@ export function LiveDataScreen({ navigation, route }: StackScreenProps<"LiveData
 	const header = { title: t("liveData.title"), headerCenter: <LiveStatus /> };
 
 	if (!vehicle) return null;
-	if (state.phase === "connectionFailed")
+	if (state.phase === "connectionFailed") {
 		return <ConnectionFailedScreen failure={state.failure} onRetry={restartLiveData} />;
+	}
 	if (state.phase !== "open") {
 		return (
 			<Screen

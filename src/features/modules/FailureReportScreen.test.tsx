@@ -28,7 +28,7 @@ it("discards the report on Cancel", async () => {
 	expect(controls.getTemporaryFileNames()).toEqual([]);
 });
 
-it("says that sharing failed and still offers Copy", async () => {
+it("copies the report when sharing fails", async () => {
 	const { controls, shownText } = await openReport();
 	controls.setSharingAvailable(false);
 	await pressButton("Send");

@@ -29,10 +29,10 @@ it("shows the whole recording, including a one-sample spike", async () => {
 	);
 });
 
-it("zooms and pans with buttons", async () => {
+it("pans a zoomed chart with a button", async () => {
 	await openRecording();
-
 	await pressButton("Zoom in");
+
 	await pressButton("Show later");
 
 	expect(screen.getByRole("img")).toHaveAccessibleName(/^Chart from 00:22 to 00:52. Engine speed: 800 to 800/);
@@ -51,7 +51,7 @@ it("exports every sample as CSV", async () => {
 	const { controls } = await openRecording();
 
 	await pressButton("Export CSV");
-	await advanceTime(10);
+	await advanceTime(100);
 
 	const [{ content }] = controls.getSharedFiles();
 	expect(content.match(/^\d+\.\d{3},(800|210),90,/gm)).toHaveLength(600);

@@ -21,7 +21,7 @@ export const liveData = {
 		missing: "No reading",
 		stale: "Not updating",
 		extent: "{{min}} to {{max}}",
-		labelledExtent: "Min {{min}} · Max {{max}}",
+		labeledExtent: "Min {{min}} · Max {{max}}",
 	},
 	verdict: { low: "Low", normal: "Normal", high: "High" },
 	verdictBySensor: {
@@ -48,7 +48,7 @@ export const liveData = {
 		lineSummary: "{{name}}: {{min}} to {{max}} {{unit}}.",
 		emptyLineSummary: "{{name}}: no readings.",
 	},
-	link: {
+	stream: {
 		lost: { adapter: "Adapter disconnected", car: "The car stopped answering" },
 		reconnecting: "Trying again ({{attemptNumber}} of {{attemptCount}}).",
 		whileRecording: "{{message}} The recording carries on when readings return.",

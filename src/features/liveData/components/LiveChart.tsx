@@ -2,7 +2,8 @@ import { type ReactNode, useState } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { ChartReadouts } from "@/components/charts/ChartReadouts";
-import { createHorizontalPan, SensorChart } from "@/components/charts/SensorChart";
+import { createHorizontalPan } from "@/components/charts/horizontalPan";
+import { SensorChart } from "@/components/charts/SensorChart";
 import { getCursorDisplay } from "@/components/charts/sensorDisplay";
 import { Card } from "@/components/ui/Card";
 import { findValueAt } from "@/domain/liveData/series";
@@ -11,7 +12,7 @@ import { t } from "@/i18n";
 import type { Sensor } from "@/obd/j1979/sensorTable";
 import { useAppContext } from "@/stores/hooks";
 import { getTrace, LIVE_WINDOW_MS, PUBLISH_INTERVAL_MS, type TraceState } from "@/stores/liveData/traceStore";
-import { getLiveDisplay } from "../readingDisplay";
+import { getLiveDisplay } from "../liveDisplay";
 
 interface Touch {
 	/** The chart shows this state until the touch ends, so that the line does not move under the finger. */

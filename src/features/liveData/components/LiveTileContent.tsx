@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { SensorTileContent } from "@/components/charts/SensorTile";
+import { SensorTileContent } from "@/components/charts/SensorTileContent";
 import type { Sensor } from "@/obd/j1979/sensorTable";
 import { useAppContext } from "@/stores/hooks";
 import { getTrace, LIVE_WINDOW_MS } from "@/stores/liveData/traceStore";
-import { getLiveDisplay } from "../readingDisplay";
+import { getLiveDisplay } from "../liveDisplay";
 
 /** Renders again only when its own sensor changes. */
 export function LiveTileContent({ sensor }: { sensor: Sensor }): ReactNode {

@@ -10,7 +10,7 @@ import { describeRecording } from "@/domain/recording/recordingText";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { useStorageQuery } from "@/stores/hooks";
-import { useIsRecording } from "../hooks/useLiveData";
+import { useIsRecording } from "../hooks/useIsRecording";
 
 const MAX_ROW_COUNT = 3;
 

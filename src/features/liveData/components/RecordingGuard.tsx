@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { t } from "@/i18n";
-import { useIsRecording } from "../hooks/useLiveData";
+import { useIsRecording } from "../hooks/useIsRecording";
 
 /** Asks before the screen closes during a recording. Closing the screen stops and saves it. */
 export function RecordingGuard(): ReactNode {

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { t } from "@/i18n";
 import { MAX_RECONNECT_ATTEMPT_COUNT, type StreamStatus } from "@/stores/liveData/sensorStream";
-import { useIsRecording } from "../hooks/useLiveData";
+import { useIsRecording } from "../hooks/useIsRecording";
 
 interface StreamBannerProps {
 	stream: StreamStatus;
@@ -22,9 +22,9 @@ export function StreamBanner({ stream, onRetry, onRestart }: StreamBannerProps):
 			<Banner
 				tone="warning"
 				icon={CarFront}
-				title={t("liveData.link.vehicleChanged.title")}
-				message={t("liveData.link.vehicleChanged.message")}
-				action={{ label: t("liveData.link.vehicleChanged.action"), onPress: onRestart }}
+				title={t("liveData.stream.vehicleChanged.title")}
+				message={t("liveData.stream.vehicleChanged.message")}
+				action={{ label: t("liveData.stream.vehicleChanged.action"), onPress: onRestart }}
 			/>
 		);
 	}
@@ -32,7 +32,7 @@ export function StreamBanner({ stream, onRetry, onRestart }: StreamBannerProps):
 	const source = stream.failure === "vehicleNotResponding" ? "car" : "adapter";
 	const message =
 		stream.phase === "reconnecting"
-			? t("liveData.link.reconnecting", {
+			? t("liveData.stream.reconnecting", {
 					attemptNumber: stream.attemptNumber,
 					attemptCount: MAX_RECONNECT_ATTEMPT_COUNT,
 				})
@@ -41,9 +41,9 @@ export function StreamBanner({ stream, onRetry, onRestart }: StreamBannerProps):
 		<Banner
 			tone="warning"
 			icon={source === "car" ? KeyRound : Unplug}
-			title={t(`liveData.link.lost.${source}`)}
-			message={isRecording ? t("liveData.link.whileRecording", { message }) : message}
-			action={stream.phase === "disconnected" ? { label: t("liveData.link.retry"), onPress: onRetry } : undefined}
+			title={t(`liveData.stream.lost.${source}`)}
+			message={isRecording ? t("liveData.stream.whileRecording", { message }) : message}
+			action={stream.phase === "disconnected" ? { label: t("liveData.stream.retry"), onPress: onRetry } : undefined}
 		/>
 	);
 }

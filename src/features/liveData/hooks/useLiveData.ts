@@ -4,10 +4,7 @@ import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { useAppContext } from "@/stores/hooks";
 import type { LiveDataState } from "@/stores/liveData/liveData";
-
-export function useIsRecording(): boolean {
-	return useStore(useAppContext().liveData.recorder, ({ phase }) => phase === "recording");
-}
+import { useIsRecording } from "./useIsRecording";
 
 /** Connects while the calling screen is open. It polls in the foreground, while samples are shown or recorded. */
 export function useLiveData(vehicleId: string, code: string | undefined): LiveDataState {

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import type { Recording } from "@/domain/recording/recording";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { waitForMs } from "@/lib/abort";
+import { waitForRender } from "@/lib/waitForRender";
 
 export function ExportCsvButton({ recording, vehicle }: { recording: Recording; vehicle: Vehicle }): ReactNode {
 	const exportRecording = useRecordingExport();
@@ -13,8 +13,7 @@ export function ExportCsvButton({ recording, vehicle }: { recording: Recording; 
 
 	async function exportCsv(): Promise<void> {
 		setIsExporting(true);
-		// Lets the spinner render before the file is written, which blocks the JavaScript thread.
-		await waitForMs(0);
+		await waitForRender();
 		await exportRecording(recording, vehicle);
 		setIsExporting(false);
 	}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
-import { createHorizontalPan } from "@/components/charts/SensorChart";
+import { createHorizontalPan } from "@/components/charts/horizontalPan";
 import {
 	clampRange,
 	getSpanMs,

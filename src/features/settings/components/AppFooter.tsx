@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { Image } from "react-native";
-import appConfig from "@/../app.json";
+import { APP_ICON, APP_VERSION } from "@/appInfo";
 import { Column } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { t } from "@/i18n";
 import { RADII } from "@/theme/tokens";
 import { createThemedStyles, useThemedStyles } from "@/theme/useTheme";
-
-const APP_ICON = require("@/../assets/images/icon.png");
 
 export function AppFooter(): ReactNode {
 	const styles = useThemedStyles(themedStyles);
@@ -16,7 +14,7 @@ export function AppFooter(): ReactNode {
 			<Image aria-hidden source={APP_ICON} style={styles.icon} />
 			<Text variant="subheading">{t("settings.footer.appName")}</Text>
 			<Text variant="label" color="textTertiary">
-				{t("settings.footer.version", { version: appConfig.expo.version })}
+				{t("settings.footer.version", { version: APP_VERSION })}
 			</Text>
 			<Text variant="caption" color="textTertiary" align="center">
 				{t("settings.footer.tagline")}

@@ -31,43 +31,47 @@ export const airSensors = {
 	},
 	"46": {
 		name: "Outside temperature",
-		shortName: "Outside",
+		shortName: "Outside air",
 		explanation: "The temperature of the air around the car.",
 	},
 	"47": {
 		name: "Throttle position, sensor B",
-		shortName: "Throttle B",
+		shortName: "Throttle sensor B",
 		explanation: "A second throttle sensor. It should move smoothly, in step with the first.",
 	},
 	"48": {
 		name: "Throttle position, sensor C",
-		shortName: "Throttle C",
+		shortName: "Throttle sensor C",
 		explanation: "A third throttle sensor. It should move smoothly, in step with the first.",
 	},
 	"49": {
 		name: "Accelerator pedal, sensor D",
-		shortName: "Pedal D",
+		shortName: "Pedal sensor D",
 		explanation: "How far the pedal is pressed. It reads above zero even at rest.",
 	},
 	"4A": {
 		name: "Accelerator pedal, sensor E",
-		shortName: "Pedal E",
+		shortName: "Pedal sensor E",
 		explanation: "A second pedal sensor. It should move smoothly, in step with the first.",
 	},
 	"4B": {
 		name: "Accelerator pedal, sensor F",
-		shortName: "Pedal F",
+		shortName: "Pedal sensor F",
 		explanation: "A third pedal sensor. It should move smoothly, in step with the first.",
 	},
 	"4C": {
 		name: "Throttle, requested",
-		shortName: "Throttle request",
+		shortName: "Throttle requested",
 		explanation: "How far the engine wants the throttle open.",
 	},
-	"5A": { name: "Accelerator pedal travel", shortName: "Pedal", explanation: "How far the pedal has moved from rest." },
+	"5A": {
+		name: "Accelerator pedal travel",
+		shortName: "Pedal travel",
+		explanation: "How far the pedal has moved from rest.",
+	},
 	"66": {
 		name: "Air flow, sensor A",
-		shortName: "Air flow A",
+		shortName: "Air flow sensor A",
 		explanation: "How much air passes the first air flow sensor. It should rise smoothly with engine speed.",
 	},
 	"68": {
@@ -77,7 +81,7 @@ export const airSensors = {
 	},
 	"70": {
 		name: "Boost pressure",
-		shortName: "Boost",
+		shortName: "Boost pressure",
 		explanation: "Air pressure after the turbo, including that of the outside air. It rises under load.",
 	},
 	"71": {

@@ -1,7 +1,7 @@
 export const engineSensors = {
 	"04": {
 		name: "Engine load",
-		shortName: "Load",
+		shortName: "Engine load",
 		explanation: "How hard the engine is working, as a share of what it can do at this speed.",
 	},
 	"05": {
@@ -11,27 +11,28 @@ export const engineSensors = {
 	},
 	"0C": {
 		name: "Engine speed",
-		shortName: "RPM",
+		shortName: "Engine speed",
+		abbreviation: "RPM",
 		explanation: "How fast the engine is turning. It should hold steady at idle.",
 	},
 	"0D": {
 		name: "Vehicle speed",
-		shortName: "Speed",
+		shortName: "Vehicle speed",
 		explanation: "Road speed as the car measures it, often a little below the speedometer.",
 	},
 	"0E": {
 		name: "Ignition timing",
-		shortName: "Timing",
+		shortName: "Ignition timing",
 		explanation: "How early the spark fires. The engine pulls it back when it detects knock.",
 	},
 	"1F": {
 		name: "Time since engine start",
-		shortName: "Run time",
+		shortName: "Engine run time",
 		explanation: "How long the engine has been running on this trip.",
 	},
 	"21": {
 		name: "Distance with warning light on",
-		shortName: "Light-on distance",
+		shortName: "Distance, light on",
 		explanation: "How far the car has been driven since the engine warning light came on.",
 	},
 	"30": {
@@ -41,12 +42,12 @@ export const engineSensors = {
 	},
 	"31": {
 		name: "Distance since codes were cleared",
-		shortName: "Since clear",
+		shortName: "Driven since clear",
 		explanation: "How far the car has been driven since the last clear.",
 	},
 	"42": {
 		name: "Battery voltage",
-		shortName: "Battery",
+		shortName: "Battery voltage",
 		explanation: "The voltage reaching the engine computer. It rises when the battery is being charged.",
 	},
 	"43": {
@@ -56,7 +57,7 @@ export const engineSensors = {
 	},
 	"4D": {
 		name: "Time with warning light on",
-		shortName: "Light-on time",
+		shortName: "Time, light on",
 		explanation: "How long the engine has run since the warning light came on.",
 	},
 	"4E": {
@@ -71,17 +72,17 @@ export const engineSensors = {
 	},
 	"5C": {
 		name: "Oil temperature",
-		shortName: "Oil",
+		shortName: "Oil temperature",
 		explanation: "How hot the engine oil is. It warms up more slowly than the coolant.",
 	},
 	"61": {
 		name: "Torque, requested",
-		shortName: "Torque request",
+		shortName: "Torque requested",
 		explanation: "The pulling power the driver is asking for, as a share of the engine's reference torque.",
 	},
 	"62": {
 		name: "Torque, delivered",
-		shortName: "Torque",
+		shortName: "Torque delivered",
 		explanation: "The pulling power the engine is making, as a share of its reference torque.",
 	},
 	"63": {
@@ -91,12 +92,12 @@ export const engineSensors = {
 	},
 	"67": {
 		name: "Coolant temperature, sensor 1",
-		shortName: "Coolant 1",
+		shortName: "Coolant sensor 1",
 		explanation: "How hot the engine is at its first coolant sensor. It should climb from cold and then hold.",
 	},
 	"8E": {
 		name: "Friction torque",
-		shortName: "Friction",
+		shortName: "Friction torque",
 		explanation: "The share of the engine's reference torque that goes on turning the engine itself.",
 	},
 	"9A": {

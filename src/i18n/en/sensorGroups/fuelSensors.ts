@@ -1,23 +1,23 @@
 export const fuelSensors = {
 	"06": {
 		name: "Short-term fuel trim",
-		shortName: "Short trim",
+		shortName: "Short fuel trim",
 		explanation: "Fuel being added (+) or taken away (−) right now to keep the mixture right, on bank 1.",
 	},
 	"07": {
 		name: "Long-term fuel trim",
-		shortName: "Long trim",
+		shortName: "Long fuel trim",
 		explanation:
 			"The fuel correction learned over time on bank 1. Well above zero points to an air leak or weak fuel supply.",
 	},
 	"08": {
 		name: "Short-term fuel trim, bank 2",
-		shortName: "Short trim B2",
+		shortName: "Short trim, bank 2",
 		explanation: "Fuel being added (+) or taken away (−) right now on the engine's second row of cylinders.",
 	},
 	"09": {
 		name: "Long-term fuel trim, bank 2",
-		shortName: "Long trim B2",
+		shortName: "Long trim, bank 2",
 		explanation: "The fuel correction learned over time on the second row of cylinders. It should be close to bank 1.",
 	},
 	"0A": {
@@ -27,12 +27,12 @@ export const fuelSensors = {
 	},
 	"22": {
 		name: "Fuel rail pressure, relative",
-		shortName: "Rail (relative)",
+		shortName: "Relative fuel rail",
 		explanation: "Fuel pressure at the injectors, measured against the pressure in the intake.",
 	},
 	"23": {
 		name: "Fuel rail pressure",
-		shortName: "Rail pressure",
+		shortName: "Fuel rail pressure",
 		explanation: "Fuel pressure at the injectors of a diesel or direct-injection engine. It rises with load.",
 	},
 	"2E": {
@@ -57,42 +57,42 @@ export const fuelSensors = {
 	},
 	"52": {
 		name: "Ethanol in fuel",
-		shortName: "Ethanol",
+		shortName: "Ethanol in fuel",
 		explanation: "The share of ethanol that the car finds in its fuel.",
 	},
 	"53": {
 		name: "Fuel vapour pressure, absolute",
-		shortName: "Vapour (absolute)",
+		shortName: "Vapour, absolute",
 		explanation: "Pressure in the fuel tank's vapour system, including that of the outside air.",
 	},
 	"54": {
 		name: "Fuel vapour pressure, wide range",
-		shortName: "Vapour (wide)",
+		shortName: "Vapour, wide range",
 		explanation: "Pressure in the fuel tank's vapour system, from a sensor with a wider range.",
 	},
 	"55": {
 		name: "Rear short-term fuel trim, bank 1",
-		shortName: "Rear short B1",
+		shortName: "Rear short trim",
 		explanation: "A fine fuel correction made right now from the oxygen sensor after the catalytic converter.",
 	},
 	"56": {
 		name: "Rear long-term fuel trim, bank 1",
-		shortName: "Rear long B1",
+		shortName: "Rear long trim",
 		explanation: "A fine fuel correction learned over time from the oxygen sensor after the catalytic converter.",
 	},
 	"57": {
 		name: "Rear short-term fuel trim, bank 2",
-		shortName: "Rear short B2",
+		shortName: "Rear short trim 2",
 		explanation: "A fine fuel correction made right now from the oxygen sensor after the catalytic converter.",
 	},
 	"58": {
 		name: "Rear long-term fuel trim, bank 2",
-		shortName: "Rear long B2",
+		shortName: "Rear long trim 2",
 		explanation: "A fine fuel correction learned over time from the oxygen sensor after the catalytic converter.",
 	},
 	"59": {
 		name: "Fuel rail pressure, absolute",
-		shortName: "Rail (absolute)",
+		shortName: "Absolute fuel rail",
 		explanation: "Fuel pressure at the injectors, including that of the outside air.",
 	},
 	"5D": {
@@ -103,7 +103,7 @@ export const fuelSensors = {
 	"5E": { name: "Fuel use", shortName: "Fuel use", explanation: "How fast the engine is using fuel right now." },
 	"6D": {
 		name: "Fuel rail pressure, rail A",
-		shortName: "Rail A",
+		shortName: "Injector pressure",
 		explanation: "Measured pressure in the first fuel rail. Too little makes the engine hard to start.",
 	},
 } as const;
