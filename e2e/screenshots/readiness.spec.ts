@@ -22,12 +22,12 @@ test("a car that becomes ready", async ({ app }) => {
 	await app.pressButton("Fuel vapour system");
 	await app.saveScreenshot("drive-guide");
 
-	await app.pressButton("Check the car");
-	await app.getText("Check again").waitFor();
+	await app.pressButton("Scan now");
+	await app.getText(/^Latest scan:/).waitFor();
 	await app.saveFullScreenshot("drive-guide-checked");
 
 	await app.runWithControls((controls) => controls.getSimulator("not-ready").vehicle.driveDistance(100));
-	await app.pressButton("Check again");
+	await app.pressButton("Scan again");
 	await app.getText("This check has finished").waitFor();
 	await app.saveScreenshot("drive-guide-finished");
 
@@ -57,12 +57,12 @@ test("a hybrid in California that reports no fuel level", async ({ app }) => {
 	await app.saveScreenshot("readiness-likely");
 
 	await app.pressButton("Fuel vapour system");
-	await app.pressButton("Check the car");
+	await app.pressButton("Scan now");
 	await app.getText("Not reported").waitFor();
 	await app.saveScreenshot("drive-guide-not-reported");
 
 	await app.runWithControls((controls) => controls.getSimulator("hybrid").injectFault({ kind: "disconnect" }));
-	await app.pressButton("Check again");
+	await app.pressButton("Scan again");
 	await app.getText("Try again").waitFor();
 	await app.saveScreenshot("drive-guide-failed");
 });

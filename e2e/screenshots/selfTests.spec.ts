@@ -26,7 +26,7 @@ test("a second reading of a misfiring car", async ({ app }) => {
 	await app.runWithControls((controls) =>
 		controls.getSimulator("misfire").injectFault({ kind: "late", commandPattern: /^0641/, delayMs: 2800 }),
 	);
-	await app.pressButton("Read again");
+	await app.pressButton("Scan again");
 	await app.getText("List of tests").waitFor();
 	await app.saveScreenshot("self-tests-progress");
 
@@ -55,12 +55,12 @@ test("a reading that loses its connection", async ({ app }) => {
 	await app.runWithControls((controls) =>
 		controls.getSimulator("healthy").injectFault({ kind: "disconnect", commandPattern: /^06A4/ }),
 	);
-	await app.pressButton("Read self-tests");
+	await app.pressButton("Scan now");
 	await app.getText("Scan interrupted").waitFor();
 	await app.saveScreenshot("self-tests-partial");
 
 	await app.runWithControls((controls) => controls.getSimulator("healthy").plugIn());
-	await app.pressButton("Read again");
+	await app.pressButton("Scan again");
 	await app.getText("1 test is close to the limit").waitFor();
 	await app.saveScreenshot("self-tests-near-limit");
 });
@@ -78,7 +78,7 @@ for (const [scenario, title] of [
 ]) {
 	test(`the ${scenario} car, which has no results`, async ({ app }) => {
 		await openSelfTests(app, scenario);
-		await app.pressButton("Read self-tests");
+		await app.pressButton("Scan now");
 		await app.getText(title).waitFor();
 		await app.saveScreenshot(`self-tests-unsupported-${scenario}`);
 	});

@@ -11,7 +11,7 @@ test("a healthy car", async ({ app }) => {
 	await openUsedCarCheck(app, { scenario: "healthy" });
 	await app.saveScreenshot("used-car-intro");
 
-	await app.pressButton("Check this car");
+	await app.pressButton("Scan this car");
 	await app.getText("Nothing stood out").waitFor();
 	await app.saveScreenshot("used-car-nothing-found");
 });
@@ -33,7 +33,7 @@ test("a car whose fault was cleared and then returns", async ({ app }) => {
 	await app.saveFullScreenshot("used-car-tile");
 
 	await app.pressButton("Used car");
-	await app.pressButton("Check again");
+	await app.pressButton("Scan again");
 	await app.getText("The car reports a fault").waitFor();
 	await app.saveFullScreenshot("used-car-fault");
 });

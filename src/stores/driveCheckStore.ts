@@ -8,13 +8,13 @@ import type { AppContext } from "./appContext";
 import { defineCodeScan } from "./codeScanStore";
 import { createScanStore, type ScanState } from "./scanStore";
 
-export type DriveCheckState =
+type DriveCheckState =
 	| { phase: "idle" }
 	| { phase: "checking" }
 	| { phase: "failed"; failure: ConnectionFailure }
 	| { phase: "checked"; check: DriveCheck };
 
-export interface DriveCheckStore extends StoreApi<DriveCheckState> {
+interface DriveCheckStore extends StoreApi<DriveCheckState> {
 	/** Resolves with the final state and never rejects. */
 	startCheck(vehicleId: string): Promise<DriveCheckState>;
 	cancelCheck(): void;

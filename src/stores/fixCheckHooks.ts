@@ -1,4 +1,4 @@
-import type { CodeScan } from "@/domain/codes/codeScan";
+import { type CodeReading, type CodeScan, EMPTY_CODE_READING } from "@/domain/codes/codeScan";
 import { isFullyRead } from "@/domain/codes/openCodes";
 import { type RatedCode, rateCodes } from "@/domain/codes/ratedCode";
 import type { FixCheck } from "@/domain/fixCheck/fixCheck";
@@ -19,10 +19,14 @@ export function useScansToCompare(vehicleId: string): CodeScan[] {
 	});
 }
 
-/** Empty if the clear record has been deleted. */
-export function useCodesBeforeClear({ vehicleId, clearId }: FixCheck): RatedCode[] {
+/** If the clear record has been deleted, the cleared codes are rated as stored codes without a freeze frame. */
+export function useCodesBeforeClear({ vehicleId, clearId, codes }: FixCheck): RatedCode[] {
 	const { catalog } = useAppContext();
 	const vehicle = useVehicle(vehicleId);
 	const record = useStorageQuery((storage) => storage.clearRecords.findById(vehicleId, clearId));
-	return vehicle && record ? rateCodes(record.scanBefore.reading, catalog, vehicle) : [];
+	const reading: CodeReading = record?.scanBefore.reading ?? {
+		...EMPTY_CODE_READING,
+		stored: { state: "complete", codes },
+	};
+	return vehicle ? rateCodes(reading, catalog, vehicle) : [];
 }

@@ -126,14 +126,23 @@ describe("later scans", () => {
 });
 
 describe("a second clear", () => {
-	it("records the recurrence that it erases, and starts a new Fix Check", async () => {
+	it("records the recurrence that it erases", async () => {
+		const { simulator, clearCodes, getFirstProgress } = await repairAndClear();
+		simulator.vehicle.repeatFaults();
+
+		await clearCodes();
+
+		expect(getFirstProgress().state).toBe("returned");
+	});
+
+	it("starts a new Fix Check", async () => {
 		const { simulator, clearCodes, listFixChecks } = await repairAndClear();
 		simulator.vehicle.repeatFaults();
 
 		await clearCodes();
 
-		const states = listFixChecks().map((fixCheck) => evaluateFixCheck(fixCheck).decidingCode.state);
-		expect(states).toEqual(["watching", "returned"]);
+		expect(listFixChecks()).toHaveLength(2);
+		expect(evaluateFixCheck(listFixChecks()[0]).decidingCode.state).toBe("watching");
 	});
 
 	it("of another code neither advances nor restarts the first Fix Check", async () => {

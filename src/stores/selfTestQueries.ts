@@ -1,4 +1,4 @@
-import { assessSelfTests, type SelfTestAssessment } from "@/domain/selfTests/assessment";
+import { evaluateSelfTests, type SelfTestEvaluation } from "@/domain/selfTests/evaluation";
 import type { SelfTestScan } from "@/domain/selfTests/selfTestScan";
 import type { Storage } from "@/storage/storage";
 import { useStorageQuery } from "./hooks";
@@ -10,11 +10,11 @@ export function findPreviousSelfTestScan(storage: Storage, scan: SelfTestScan): 
 	return storage.selfTestScans.list(scan.vehicleId, isPrevious).find(isPrevious) ?? null;
 }
 
-/** Assesses the scan `scanId` or, without one, the vehicle's latest. Null without a scan. */
-export function useSelfTestAssessment(vehicleId: string, scanId?: string): SelfTestAssessment | null {
+/** Evaluates the scan `scanId` or, without one, the vehicle's latest. Null without a scan. */
+export function useSelfTestEvaluation(vehicleId: string, scanId?: string): SelfTestEvaluation | null {
 	const scan = useStorageQuery(({ selfTestScans }) =>
 		scanId ? selfTestScans.findById(vehicleId, scanId) : selfTestScans.findLatest(vehicleId),
 	);
 	const previousScan = useStorageQuery((storage) => scan && findPreviousSelfTestScan(storage, scan));
-	return scan && assessSelfTests(scan, previousScan);
+	return scan && evaluateSelfTests(scan, previousScan);
 }

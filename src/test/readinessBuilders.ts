@@ -1,9 +1,6 @@
 import { COMPRESSION_MONITORS } from "@/domain/readiness/monitorStatus";
 import { buildCodeScan, buildMonitorStatus, buildReading } from "./builders";
 
-export const METRIC_UNITS = { distanceUnit: "kilometres", temperatureUnit: "celsius" };
-export const US_UNITS = { distanceUnit: "miles", temperatureUnit: "fahrenheit" };
-
 function assignState(monitors, state) {
 	return Object.fromEntries(monitors.map((monitor) => [monitor, state]));
 }

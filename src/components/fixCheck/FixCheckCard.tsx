@@ -6,9 +6,10 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { summarizeCodes } from "@/domain/codes/codeText";
 import { REQUIRED_CLEAN_SCAN_COUNT } from "@/domain/fixCheck/fixCheck";
 import type { FixCheckStatus } from "@/domain/fixCheck/fixCheckStatus";
-import { describeFixCheck, describeUntestedFixNowCodes, summarizeCodes } from "@/domain/fixCheck/fixCheckText";
+import { describeFixCheck, describeUntestedFixNowCodes } from "@/domain/fixCheck/fixCheckText";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
 import { useCodesBeforeClear } from "@/stores/fixCheckHooks";
@@ -19,6 +20,7 @@ import { FIX_CHECK_APPEARANCE } from "./fixCheckAppearance";
 
 const SCAN_NUMBERS = Array.from({ length: REQUIRED_CLEAN_SCAN_COUNT }, (_, index) => index + 1);
 
+/** With `onPress`, the card links to a Fix Check and is labelled as one. Without it, the screen has that title. */
 export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPress?(): void }): ReactNode {
 	const { title, message } = describeFixCheck(status, useSettings());
 	const { fixCheck, decidingCode } = status;
@@ -27,7 +29,7 @@ export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPr
 		<Card isRaised onPress={onPress}>
 			<Row wrap gap={6} justify="space-between">
 				<Text variant="label" color="textTertiary">
-					{joinSummary([t("fixCheck.title"), summarizeCodes(fixCheck.codes)])}
+					{joinSummary([onPress && t("fixCheck.title"), summarizeCodes(fixCheck.codes)])}
 				</Text>
 				<Badge {...FIX_CHECK_APPEARANCE[decidingCode.state]} label={t(`fixCheck.state.${decidingCode.state}`)} />
 			</Row>

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Ban from "lucide-react-native/icons/ban";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -9,24 +8,19 @@ import Equal from "lucide-react-native/icons/equal";
 import Eraser from "lucide-react-native/icons/eraser";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import type { ClearOutcome } from "@/domain/clear/clearOutcome";
+import type { StatusAppearance } from "@/components/ui/statusAppearance";
+import type { ClearChange, ClearOutcome } from "@/domain/clear/clearOutcome";
 import type { CodeChangeKind } from "@/domain/codes/codeChanges";
 import type { FixCheckState } from "@/domain/fixCheck/fixCheckStatus";
 import type { ComparisonVerdict } from "@/domain/fixCheck/scanComparison";
-import type { Tone } from "@/theme/tokens";
 
-interface Appearance {
-	tone: Tone;
-	icon: LucideIcon;
-}
-
-export const FIX_CHECK_APPEARANCE: Record<FixCheckState, Appearance> = {
+export const FIX_CHECK_APPEARANCE: Record<FixCheckState, StatusAppearance> = {
 	watching: { tone: "primary", icon: CircleDashed },
 	held: { tone: "success", icon: CircleCheck },
 	returned: { tone: "danger", icon: RotateCcw },
 };
 
-export const CLEAR_OUTCOME_APPEARANCE: Record<ClearOutcome, Appearance> = {
+export const CLEAR_OUTCOME_APPEARANCE: Record<ClearOutcome, StatusAppearance> = {
 	cleared: { tone: "primary", icon: Eraser },
 	permanentCodesRemain: { tone: "info", icon: Hourglass },
 	faultReturned: FIX_CHECK_APPEARANCE.returned,
@@ -36,16 +30,17 @@ export const CLEAR_OUTCOME_APPEARANCE: Record<ClearOutcome, Appearance> = {
 	unknown: { tone: "unknown", icon: CircleQuestionMark },
 };
 
-export const CODE_CHANGE_APPEARANCE: Record<CodeChangeKind, Appearance> = {
+export const CODE_CHANGE_APPEARANCE: Record<CodeChangeKind | ClearChange["kind"], StatusAppearance> = {
 	new: { tone: "inverse", icon: CirclePlus },
 	found: { tone: "inverse", icon: CircleAlert },
 	remaining: { tone: "warning", icon: CircleAlert },
 	unchecked: { tone: "unknown", icon: CircleQuestionMark },
 	permanentOnly: { tone: "neutral", icon: Hourglass },
+	erased: { tone: "neutral", icon: Eraser },
 	gone: { tone: "success", icon: CircleCheck },
 };
 
-export const COMPARISON_APPEARANCE: Record<ComparisonVerdict | "notScanned", Appearance> = {
+export const COMPARISON_APPEARANCE: Record<ComparisonVerdict | "notScanned", StatusAppearance> = {
 	newCodes: { tone: "warning", icon: CirclePlus },
 	remaining: CODE_CHANGE_APPEARANCE.remaining,
 	partialScan: CODE_CHANGE_APPEARANCE.unchecked,

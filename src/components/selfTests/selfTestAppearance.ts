@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import CircleMinus from "lucide-react-native/icons/circle-minus";
@@ -6,11 +5,11 @@ import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { SelfTestVerdict } from "@/domain/selfTests/assessment";
+import type { StatusAppearance } from "@/components/ui/statusAppearance";
+import type { SelfTestVerdict } from "@/domain/selfTests/evaluation";
 import type { TestOutcome } from "@/domain/selfTests/ratedTest";
-import type { Tone } from "@/theme/tokens";
 
-export const SELF_TEST_APPEARANCE: Record<SelfTestVerdict["kind"] | TestOutcome, { tone: Tone; icon: LucideIcon }> = {
+export const SELF_TEST_APPEARANCE: Record<SelfTestVerdict["kind"] | TestOutcome, StatusAppearance> = {
 	failed: { tone: "danger", icon: CircleX },
 	nearLimit: { tone: "warning", icon: TriangleAlert },
 	passed: { tone: "success", icon: CircleCheck },

@@ -6,7 +6,7 @@ import { hasAllCodes } from "@/domain/codes/diagnosis";
 export type ClearConditions = "met" | "ignitionOff" | "engineRunning" | "rpmUnknown" | "moving";
 
 /** A hybrid reads 0 rpm while it is ready to drive, so only the user can say that READY is off. */
-export type ReadyOffConfirmation = "notRequired" | "unconfirmed" | "confirmed";
+type ReadyOffConfirmation = "notRequired" | "unconfirmed" | "confirmed";
 
 export interface ClearChecks {
 	/** Null until the first read. */

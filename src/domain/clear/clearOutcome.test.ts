@@ -51,7 +51,11 @@ describe("listErasedCodes", () => {
 });
 
 describe("listClearChanges", () => {
-	it("reports no code as gone without a second read", () => {
+	it("reports a code that the second read did not find as erased", () => {
+		expect(listClearChanges(buildRecord(["accepted"], ONE_CODE))).toContainEqual({ code: "P0420", kind: "erased" });
+	});
+
+	it("reports no code as erased without a second read", () => {
 		const changes = listClearChanges(buildRecord(["accepted"], null));
 
 		expect(changes.map(({ kind }) => kind)).toEqual(["unchecked", "unchecked"]);

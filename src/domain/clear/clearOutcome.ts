@@ -1,4 +1,4 @@
-import { type CodeChange, listActiveCodes, listCodeChanges } from "@/domain/codes/codeChanges";
+import { type CodeChangeKind, listActiveCodes, listCodeChanges } from "@/domain/codes/codeChanges";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { hasAllCodes } from "@/domain/codes/diagnosis";
 import { hasClearableCodes } from "./clearConditions";
@@ -14,6 +14,12 @@ export type ClearOutcome =
 	/** No ECU responded, and the next scan found every code. */
 	| "noResponse"
 	| "unknown";
+
+/** A code that is absent straight after a clear is "erased", not "gone": the car has not yet tested for its fault. */
+export interface ClearChange {
+	code: string;
+	kind: Exclude<CodeChangeKind, "gone"> | "erased";
+}
 
 export function getClearOutcome(record: ClearRecord): ClearOutcome {
 	const { scanAfter } = record;
@@ -39,11 +45,16 @@ export function listErasedCodes(record: ClearRecord): string[] {
 	return codesBefore.filter((code) => !codesAfter.includes(code));
 }
 
-export function listClearChanges(record: ClearRecord): CodeChange[] {
+export function listClearChanges(record: ClearRecord): ClearChange[] {
 	const { scanBefore, scanAfter } = record;
 	const isRefused = hasOnlyResult(record, "refused");
-	if (scanAfter && !isRefused) return listCodeChanges(scanBefore, scanAfter);
-	return listActiveCodes(scanBefore.reading).map((code) => ({ code, kind: isRefused ? "remaining" : "unchecked" }));
+	if (isRefused || !scanAfter) {
+		return listActiveCodes(scanBefore.reading).map((code) => ({ code, kind: isRefused ? "remaining" : "unchecked" }));
+	}
+	return listCodeChanges(scanBefore, scanAfter).map(({ code, kind }) => ({
+		code,
+		kind: kind === "gone" ? "erased" : kind,
+	}));
 }
 
 /** A clear that left codes can be retried, until a later scan makes its record out of date. */

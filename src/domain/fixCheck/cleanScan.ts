@@ -1,17 +1,10 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { findMonitorForCode } from "@/domain/readiness/codeMonitor";
-import {
-	COMPRESSION_MONITORS,
-	type MonitorName,
-	type MonitorState,
-	SPARK_MONITORS,
-} from "@/domain/readiness/monitorStatus";
+import { MAX_DISTANCE_COUNTER_KM } from "@/domain/readiness/counters";
+import { type MonitorName, type MonitorState, NON_CONTINUOUS_MONITORS } from "@/domain/readiness/monitorStatus";
 import type { Observation } from "./fixCheck";
 
 const MIN_DRIVE_DISTANCE_KM = 8;
-/** PID 31 stops counting at this value. */
-const MAX_COUNTER_DISTANCE_KM = 0xffff;
-export const NON_CONTINUOUS_MONITORS: MonitorName[] = [...SPARK_MONITORS, ...COMPRESSION_MONITORS];
 
 /** What must happen before a scan without a code is evidence that its fault is gone. */
 export type Requirement =
@@ -79,7 +72,7 @@ function findDrivingRequirement(checkpoint: Observation, observation: Observatio
 }
 
 function getDistanceKm({ emissionsStatus: { distanceSinceClearKm } }: Observation): number | null {
-	return distanceSinceClearKm === MAX_COUNTER_DISTANCE_KM ? null : distanceSinceClearKm;
+	return distanceSinceClearKm === MAX_DISTANCE_COUNTER_KM ? null : distanceSinceClearKm;
 }
 
 function getMonitorState({ emissionsStatus }: Observation, monitor: MonitorName): MonitorState {

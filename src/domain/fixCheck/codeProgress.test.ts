@@ -1,8 +1,8 @@
 import { buildFixCheck, buildScanAtDistance, RESET_MONITORS } from "@/test/fixCheckBuilders";
-import { evaluateCode } from "./codeProgress";
+import { evaluateCodeProgress } from "./codeProgress";
 
 function evaluateScans(code, laterScans, baselineScan) {
-	return evaluateCode(code, buildFixCheck({ laterScans, baselineScan }).observations);
+	return evaluateCodeProgress(code, buildFixCheck({ laterScans, baselineScan }).observations);
 }
 
 function buildScans(distancesKm, options) {

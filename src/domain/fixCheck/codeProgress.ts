@@ -1,14 +1,8 @@
-import type { MonitorName } from "@/domain/readiness/monitorStatus";
-import {
-	findUnmetRequirement,
-	hasMemoryReset,
-	NON_CONTINUOUS_MONITORS,
-	type ReferenceScans,
-	type Requirement,
-} from "./cleanScan";
+import { type MonitorName, NON_CONTINUOUS_MONITORS } from "@/domain/readiness/monitorStatus";
+import { findUnmetRequirement, hasMemoryReset, type ReferenceScans, type Requirement } from "./cleanScan";
 import { type FixCheck, type Observation, REQUIRED_CLEAN_SCAN_COUNT } from "./fixCheck";
 
-export interface WatchedCode {
+interface WatchedCode {
 	code: string;
 	state: "watching";
 	cleanScanCount: number;
@@ -18,7 +12,7 @@ export interface WatchedCode {
 	hasRestarted: boolean;
 }
 
-export interface DecidedCode {
+interface DecidedCode {
 	code: string;
 	state: "held" | "returned";
 	decidedAt: string;
@@ -26,13 +20,13 @@ export interface DecidedCode {
 
 export type CodeProgress = WatchedCode | DecidedCode;
 
-interface Counter extends ReferenceScans {
+interface CleanScanCounter extends ReferenceScans {
 	latest: Observation;
 	cleanScanCount: number;
 	hasRestarted: boolean;
 }
 
-export function evaluateCode(code: string, observations: FixCheck["observations"]): CodeProgress {
+export function evaluateCodeProgress(code: string, observations: FixCheck["observations"]): CodeProgress {
 	const recurrence = observations.find(({ activeCodes }) => activeCodes.includes(code));
 	if (recurrence) return { code, state: "returned", decidedAt: recurrence.scannedAt };
 
@@ -57,11 +51,11 @@ export function listAwaitedMonitors(codes: CodeProgress[]): MonitorName[] {
 	return [...new Set(monitors)].filter((monitor) => NON_CONTINUOUS_MONITORS.includes(monitor));
 }
 
-function createCounter(baseline: Observation): Counter {
+function createCounter(baseline: Observation): CleanScanCounter {
 	return { baseline, checkpoint: baseline, latest: baseline, cleanScanCount: 0, hasRestarted: false };
 }
 
-function advanceCounter(counter: Counter, code: string, observation: Observation): Counter {
+function advanceCounter(counter: CleanScanCounter, code: string, observation: Observation): CleanScanCounter {
 	// This app scans before it clears, so its own clear cannot have hidden a recurrence.
 	if (observation.isAfterClear) return { ...createCounter(observation), cleanScanCount: counter.cleanScanCount };
 	if (observation.emissionsStatus.state !== "complete") return counter;

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { type CodeProgress, evaluateCode } from "./codeProgress";
+import { type CodeProgress, evaluateCodeProgress } from "./codeProgress";
 import type { FixCheck, Observation } from "./fixCheck";
 
 export type FixCheckState = CodeProgress["state"];
@@ -17,7 +17,7 @@ export interface FixCheckStatus {
 
 /** The fix has returned if any code has, and has held only when every code has. */
 export function evaluateFixCheck(fixCheck: FixCheck): FixCheckStatus {
-	const codes = fixCheck.codes.map((code) => evaluateCode(code, fixCheck.observations)).sort(comparePrecedence);
+	const codes = fixCheck.codes.map((code) => evaluateCodeProgress(code, fixCheck.observations)).sort(comparePrecedence);
 	const [decidingCode] = codes;
 	if (!decidingCode) throw new Error(`Fix Check with id=${fixCheck.id} has no codes`);
 	return { fixCheck, decidingCode, codes };
@@ -31,7 +31,7 @@ export function addObservation(fixCheck: FixCheck, observation: Observation): Fi
 	const [baseline, ...laterObservations] = fixCheck.observations;
 	const otherObservations = laterObservations.filter(({ scanId }) => scanId !== observation.scanId);
 	const isRelevant = fixCheck.codes.some((code) => {
-		const { state } = evaluateCode(code, [baseline, ...otherObservations]);
+		const { state } = evaluateCodeProgress(code, [baseline, ...otherObservations]);
 		return state === "watching" || (state === "held" && observation.activeCodes.includes(code));
 	});
 	return isRelevant ? { ...fixCheck, observations: [baseline, ...otherObservations, observation] } : null;

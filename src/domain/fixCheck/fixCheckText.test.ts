@@ -1,13 +1,10 @@
-import { loadCatalog } from "@/domain/catalog/catalog";
-import { buildVehicle } from "@/test/builders";
 import { buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
+import { US_UNITS } from "@/test/unitPreferences";
 import { evaluateFixCheck } from "./fixCheckStatus";
-import { buildFixCheckDocument, describeFixCheck, describeUntestedFixNowCodes } from "./fixCheckText";
-
-const MILES = { distanceUnit: "miles", temperatureUnit: "fahrenheit" };
+import { describeFixCheck, describeUntestedFixNowCodes } from "./fixCheckText";
 
 function describeScans(laterScans) {
-	return describeFixCheck(evaluateFixCheck(buildFixCheck({ laterScans })), MILES);
+	return describeFixCheck(evaluateFixCheck(buildFixCheck({ laterScans })), US_UNITS);
 }
 
 describe("describeFixCheck", () => {
@@ -42,15 +39,5 @@ describe("describeUntestedFixNowCodes", () => {
 
 	it("is null after a clean scan", () => {
 		expect(describeWarning("fixNow", [buildScanAtDistance(10)])).toBeNull();
-	});
-});
-
-describe("buildFixCheckDocument", () => {
-	it("gives the verdict, the codes and the scans", () => {
-		const fixCheck = buildFixCheck({ laterScans: [buildScanAtDistance(16, { stored: ["P0301"] })] });
-
-		const { text } = buildFixCheckDocument(fixCheck, buildVehicle(), loadCatalog(), MILES);
-
-		expect(text).toMatch(/THE FAULT CAME BACK.*P0301 · Cylinder 1 misfire · Returned.*10\smi · Found P0301$/s);
 	});
 });

@@ -1,25 +1,14 @@
-import type { Catalog } from "@/domain/catalog/codeInfo";
+import { summarizeCodes } from "@/domain/codes/codeText";
 import type { RatedCode } from "@/domain/codes/ratedCode";
-import { formatDistanceCounter } from "@/domain/readiness/quantityText";
-import { buildTextDocument, type TextDocument } from "@/domain/reports/textDocument";
+import { formatDistanceCounter } from "@/domain/readiness/counters";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import { formatQuantity } from "@/domain/units/quantity";
-import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import type { Requirement } from "./cleanScan";
 import type { CodeProgress } from "./codeProgress";
-import { lookUpCodeTitle } from "./codeTitle";
-import { type FixCheck, type Observation, REQUIRED_CLEAN_SCAN_COUNT } from "./fixCheck";
-import { evaluateFixCheck, type FixCheckStatus } from "./fixCheckStatus";
-
-const MAX_LISTED_CODE_COUNT = 2;
-
-/** Returns "P0301, P0171", or "5 codes" for a longer list. */
-export function summarizeCodes(codes: string[]): string {
-	return codes.length > MAX_LISTED_CODE_COUNT ? t("codes.count", { count: codes.length }) : codes.join(", ");
-}
+import { type Observation, REQUIRED_CLEAN_SCAN_COUNT } from "./fixCheck";
+import type { FixCheckStatus } from "./fixCheckStatus";
 
 export function describeFixCheck(
 	{ fixCheck, decidingCode, codes }: FixCheckStatus,
@@ -29,14 +18,14 @@ export function describeFixCheck(
 		return { title: t(`fixCheck.headline.${decidingCode.state}`), message: describeVerdict(codes) };
 	}
 	const { cleanScanCount, hasRestarted, requirement } = decidingCode;
-	const isLastScanPartial = !fixCheck.observations.at(-1)?.hasAllCodes;
+	const isLatestScanPartial = !fixCheck.observations.at(-1)?.hasAllCodes;
 	const sentences = [
-		describeCleanScans(cleanScanCount),
-		isLastScanPartial && t("fixCheck.partialScan"),
+		t("fixCheck.cleanScans", { count: cleanScanCount, requiredCount: REQUIRED_CLEAN_SCAN_COUNT }),
+		isLatestScanPartial && t("fixCheck.partialScan"),
 		hasRestarted && cleanScanCount === 0 && t("fixCheck.restarted"),
 		describeRequirement(requirement, preferences),
 	];
-	const hasGoodEvidence = cleanScanCount > 0 && !isLastScanPartial;
+	const hasGoodEvidence = cleanScanCount > 0 && !isLatestScanPartial;
 	return {
 		title: hasGoodEvidence ? t("fixCheck.headline.watching") : t("fixCheck.headline.untested"),
 		message: sentences.filter(Boolean).join(" "),
@@ -82,33 +71,6 @@ export function describeObservation(
 		result: describeObservationResult(observation, watchedCodes),
 		distance: distanceSinceClearKm === null ? null : formatDistanceCounter(distanceSinceClearKm, preferences),
 	};
-}
-
-export function buildFixCheckDocument(
-	fixCheck: FixCheck,
-	vehicle: Vehicle,
-	catalog: Catalog,
-	preferences: UnitPreferences,
-): TextDocument {
-	const status = evaluateFixCheck(fixCheck);
-	const { title, message } = describeFixCheck(status, preferences);
-	const codeLines = status.codes.map((progress) => {
-		const { label, detail } = describeCodeProgress(progress, preferences);
-		return joinSummary([progress.code, lookUpCodeTitle(progress.code, catalog, vehicle), label, detail]);
-	});
-	const scanLines = fixCheck.observations.map((observation) => {
-		const { result, distance } = describeObservation(observation, fixCheck.codes, preferences);
-		return joinSummary([formatDateTime(observation.scannedAt), distance, result]);
-	});
-	return buildTextDocument({ title: t("fixCheck.title"), vehicle, startedAt: fixCheck.startedAt }, [
-		{ heading: title, lines: [message] },
-		{ heading: t("fixCheck.section.codes"), lines: codeLines },
-		{ heading: t("fixCheck.section.scans"), lines: scanLines },
-	]);
-}
-
-function describeCleanScans(count: number): string {
-	return t("fixCheck.cleanScans", { count, requiredCount: REQUIRED_CLEAN_SCAN_COUNT });
 }
 
 function describeVerdict(codes: CodeProgress[]): string {

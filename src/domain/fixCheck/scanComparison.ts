@@ -5,7 +5,7 @@ import { mergeOpenCodes } from "@/domain/codes/openCodes";
 
 export type ComparisonVerdict = "newCodes" | "remaining" | "partialScan" | "permanentOnly" | "gone" | "noCodes";
 
-export interface ScanComparison {
+interface ScanComparison {
 	verdict: ComparisonVerdict;
 	previousScanAt: string;
 	changes: CodeChange[];

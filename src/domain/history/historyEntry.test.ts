@@ -1,4 +1,5 @@
 import { buildCodeScan } from "@/test/builders";
+import { buildClearRecord } from "@/test/fixCheckBuilders";
 import { buildModuleScan } from "@/test/moduleBuilders";
 import { buildRecording } from "@/test/recordingBuilders";
 import { listHistoryEntries } from "./historyEntry";
@@ -31,4 +32,13 @@ it("compares a scan with the last complete one, not with a failed scan in betwee
 	const [latestEntry] = listHistoryEntries({ ...NO_RECORDS, codeScans: [latestScan, failedScan, completeScan] });
 
 	expect(latestEntry.previousScan).toBe(completeScan);
+});
+
+it("marks only the scan that verified a clear", () => {
+	const clear = buildClearRecord();
+	const codeScans = [clear.scanAfter, clear.scanBefore];
+
+	const entries = listHistoryEntries({ ...NO_RECORDS, codeScans, clearRecords: [clear] });
+
+	expect(entries.filter(({ isAfterClear }) => isAfterClear)).toMatchObject([{ record: clear.scanAfter }]);
 });

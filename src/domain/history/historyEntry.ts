@@ -16,9 +16,17 @@ export interface HistoryRecords {
 	recordings: Recording[];
 }
 
+export interface CodeScanEntry {
+	kind: "codeScan" | "readinessScan" | "usedCarScan";
+	record: CodeScan;
+	/** The latest earlier scan that read all codes. */
+	previousScan: CodeScan | null;
+	/** Marks the scan that verified a clear. */
+	isAfterClear: boolean;
+}
+
 export type HistoryEntry =
-	/** `previousScan` is the latest earlier scan that read all codes. */
-	| { kind: "codeScan" | "readinessScan" | "usedCarScan"; record: CodeScan; previousScan: CodeScan | null }
+	| CodeScanEntry
 	| { kind: "clear"; record: ClearRecord }
 	| { kind: "fixCheck"; record: FixCheck }
 	| { kind: "moduleScan"; record: ModuleScan }
@@ -38,7 +46,7 @@ export function listHistoryEntries(records: HistoryRecords): HistoryEntry[] {
 	const entries = [
 		...records.fixChecks.map((record): HistoryEntry => ({ kind: "fixCheck", record })),
 		...records.clearRecords.map((record): HistoryEntry => ({ kind: "clear", record })),
-		...listCodeScanEntries(records.codeScans),
+		...listCodeScanEntries(records),
 		...records.moduleScans.map((record): HistoryEntry => ({ kind: "moduleScan", record })),
 		...records.selfTestScans.map((record): HistoryEntry => ({ kind: "selfTestScan", record })),
 		...records.recordings.map((record): HistoryEntry => ({ kind: "recording", record })),
@@ -46,11 +54,13 @@ export function listHistoryEntries(records: HistoryRecords): HistoryEntry[] {
 	return entries.sort((left, right) => Date.parse(right.record.startedAt) - Date.parse(left.record.startedAt));
 }
 
-function listCodeScanEntries(scans: CodeScan[]): HistoryEntry[] {
-	const entries: HistoryEntry[] = [];
+function listCodeScanEntries({ codeScans, clearRecords }: HistoryRecords): CodeScanEntry[] {
+	const verificationScanIds = new Set(clearRecords.map(({ scanAfter }) => scanAfter?.id));
+	const entries: CodeScanEntry[] = [];
 	let previousScan: CodeScan | null = null;
-	for (const record of [...scans].reverse()) {
-		entries.push({ kind: ENTRY_KIND_BY_SCAN_TYPE[record.type], record, previousScan });
+	for (const record of [...codeScans].reverse()) {
+		const isAfterClear = verificationScanIds.has(record.id);
+		entries.push({ kind: ENTRY_KIND_BY_SCAN_TYPE[record.type], record, previousScan, isAfterClear });
 		if (hasAllCodes(record)) previousScan = record;
 	}
 	return entries.reverse();

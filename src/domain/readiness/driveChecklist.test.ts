@@ -1,4 +1,5 @@
-import { buildReadinessScan, METRIC_UNITS, US_UNITS } from "@/test/readinessBuilders";
+import { buildReadinessScan } from "@/test/readinessBuilders";
+import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
 import { buildDriveChecklist } from "./driveChecklist";
 
 const COLD_CAR_SENSORS = { fuelLevelPercent: 50, coolantCelsius: 18, intakeAirCelsius: 18, ambientCelsius: 18 };

@@ -2,6 +2,7 @@ import { listActiveCodes } from "@/domain/codes/codeChanges";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { hasAllCodes } from "@/domain/codes/diagnosis";
 import type { UnitPreferences } from "@/domain/settings/settings";
+import { formatEstimate } from "@/domain/units/estimate";
 import { formatQuantity } from "@/domain/units/quantity";
 import type { Unit } from "@/domain/units/unit";
 import { t } from "@/i18n";
@@ -18,7 +19,6 @@ import {
 } from "./driveConditions";
 import { DRIVE_GUIDES, type SensorCondition } from "./driveGuide";
 import type { MonitorName } from "./monitorStatus";
-import { formatEstimate } from "./quantityText";
 
 /** What the car reported before a drive. */
 export interface DriveCheck {

@@ -1,6 +1,6 @@
 import type { MonitorName } from "./monitorStatus";
 
-export type DriveStep =
+type DriveStep =
 	| "setFuelLevel"
 	| "coldSoak"
 	| "idle"

@@ -1,4 +1,4 @@
-import { METRIC_UNITS, US_UNITS } from "@/test/readinessBuilders";
+import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
 import { buildDriveChecklist } from "./driveChecklist";
 import { DRIVE_GUIDES } from "./driveGuide";
 import { describeDriveSteps, describeMonitorNeed } from "./driveGuideText";

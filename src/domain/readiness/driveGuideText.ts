@@ -1,8 +1,8 @@
 import type { UnitPreferences } from "@/domain/settings/settings";
+import { type Estimate, formatEstimate } from "@/domain/units/estimate";
 import { t } from "@/i18n";
 import { DRIVE_GUIDES } from "./driveGuide";
 import type { MonitorName } from "./monitorStatus";
-import { type Estimate, formatEstimate } from "./quantityText";
 
 const CRUISE_SPEED: Estimate = { values: [80, 100], unit: "kilometresPerHour", roundingStep: 10 };
 const COAST_SPEED: Estimate = { values: [30], unit: "kilometresPerHour", roundingStep: 10 };

@@ -11,6 +11,9 @@ const CALIFORNIA_EVAPORATIVE_ONLY_FIRST_YEAR = 2000;
 const CALIFORNIA_DIESEL_ALLOWANCE_FIRST_YEAR = 2007;
 const CALIFORNIA_PERMANENT_CODE_FIRST_YEAR = 2010;
 
+/** California may ignore a permanent code after this much driving since the clear, as a fault would have returned. */
+export const PERMANENT_CODE_EXEMPTION = { distanceKm: 322, warmUpCount: 15 };
+
 export function getRuleSet({ region, inspectionRules }: Vehicle): RuleSet {
 	return region === "eu" ? "eu" : inspectionRules;
 }

@@ -22,6 +22,8 @@ export const COMPRESSION_MONITORS = [
 	"egr",
 ] as const;
 
+export const NON_CONTINUOUS_MONITORS: MonitorName[] = [...SPARK_MONITORS, ...COMPRESSION_MONITORS];
+
 const monitorNameSchema = z.enum([...CONTINUOUS_MONITORS, ...SPARK_MONITORS, ...COMPRESSION_MONITORS]);
 const monitorStateSchema = z.enum(["complete", "incomplete", "unsupported"]);
 

@@ -125,13 +125,17 @@ it("does not apply to an electric car", () => {
 	expect(getVerdict({}, { fuel: "electric" }).kind).toBe("notApplicable");
 });
 
-it("selects the monitors and allowance by the reported ignition type, not the saved fuel", () => {
+describe("a car saved as petrol that reports compression ignition", () => {
 	const vehicle = buildVehicle({ fuel: "petrol", inspectionRules: "california" });
+	const scan = buildReadinessScan({ ignitionType: "compression" });
 
-	const { monitors, allowance } = evaluateReadiness(buildReadinessScan({ ignitionType: "compression" }), vehicle);
+	it("has the diesel monitors", () => {
+		expect(evaluateReadiness(scan, vehicle).monitors.complete).toHaveLength(6);
+	});
 
-	expect(monitors.complete).toHaveLength(6);
-	expect(allowance).toBe("regenerationOnly");
+	it("has the diesel allowance", () => {
+		expect(evaluateReadiness(scan, vehicle).allowance).toBe("regenerationOnly");
+	});
 });
 
 it.each([

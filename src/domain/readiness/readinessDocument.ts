@@ -16,11 +16,11 @@ export function buildReadinessDocument(
 		readiness,
 		preferences,
 	);
-	const interruption = scanStatus === "complete" ? null : t("scan.interrupted.message");
-	const resultLines = [title, reason, advice, interruption, describeWarningLight(reading), distanceSinceClear];
+	const partialNotice = scanStatus === "complete" ? null : t("scan.interrupted.message");
+	const resultLines = [title, reason, advice, partialNotice, describeWarningLight(reading), distanceSinceClear];
 
 	return buildTextDocument({ title: t("readiness.title"), vehicle, startedAt }, [
-		{ heading: t("readiness.section.result"), lines: resultLines.filter((line) => line !== null) },
+		{ heading: t("readiness.section.result"), lines: resultLines },
 		{
 			heading: progress ?? t("readiness.section.monitors"),
 			lines: monitors.map(({ name, status }) => `${name}: ${status}`),

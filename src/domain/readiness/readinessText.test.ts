@@ -1,5 +1,6 @@
 import { buildVehicle } from "@/test/builders";
-import { buildReadinessScan, METRIC_UNITS, US_UNITS } from "@/test/readinessBuilders";
+import { buildReadinessScan } from "@/test/readinessBuilders";
+import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
 import { evaluateReadiness } from "./readiness";
 import { buildReadinessDocument } from "./readinessDocument";
 import { describeReadiness } from "./readinessText";
@@ -48,6 +49,15 @@ it("warns that a pending code puts a pass at risk", () => {
 		title: "Would pass",
 		advice: "The car has a code that could turn the light on before the test.",
 	});
+});
+
+it("mentions California's exemption for a permanent code", () => {
+	const { advice } = describeScan(
+		{ permanent: ["P0420"] },
+		{ units: US_UNITS, vehicle: { inspectionRules: "california" } },
+	);
+
+	expect(advice).toContain("after 15 warm-ups and 200 mi");
 });
 
 it("says that many EU countries measure the exhaust instead", () => {

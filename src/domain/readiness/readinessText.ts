@@ -1,20 +1,21 @@
 import { listActiveCodes } from "@/domain/codes/codeChanges";
 import type { UnitPreferences } from "@/domain/settings/settings";
+import { formatDistanceEstimate } from "@/domain/units/estimate";
+import { formatQuantity } from "@/domain/units/quantity";
 import { t } from "@/i18n";
+import { formatDistanceCounter } from "./counters";
 import { describeMonitorNeed } from "./driveGuideText";
+import { PERMANENT_CODE_EXEMPTION } from "./inspectionRules";
 import { countSupportedMonitors, type MonitorResults } from "./monitorResults";
 import type { MonitorName, MonitorState } from "./monitorStatus";
-import { type Estimate, formatDistanceCounter, formatEstimate } from "./quantityText";
 import type { Readiness, ReadinessVerdict } from "./readiness";
 
-/** The 50 to 100 miles of mixed driving that usually complete the monitors after a clear. */
+/** 50 to 100 miles. */
 const TYPICAL_DISTANCE_KM = { min: 80, max: 160 };
 /** Rounds to 10 in both distance units, so that no estimate reads as 0. */
 const MIN_REMAINING_DISTANCE_KM = 10;
 
 const MONITOR_STATE_ORDER: MonitorState[] = ["incomplete", "complete", "unsupported"];
-
-const PERMANENT_CODE_EXEMPTION_KM = 322;
 
 export interface ReadinessText {
 	/** The verdict in two or three words. */
@@ -38,15 +39,20 @@ export interface MonitorText {
 	status: string;
 }
 
-export function getVerdictTitle({ kind }: ReadinessVerdict): string {
+export function summarizeReadinessVerdict({ kind }: ReadinessVerdict): string {
 	return t(`readiness.verdict.${kind}`);
+}
+
+/** Returns the driving that usually completes the monitors after a clear, such as "50–100 mi". */
+export function formatTypicalDistance(preferences: UnitPreferences): string {
+	return formatDistanceEstimate([TYPICAL_DISTANCE_KM.min, TYPICAL_DISTANCE_KM.max], preferences);
 }
 
 export function describeReadiness(readiness: Readiness, preferences: UnitPreferences): ReadinessText {
 	const { verdict, monitors, scan } = readiness;
 	const { distanceSinceClearKm } = scan.reading.emissionsStatus;
 	return {
-		title: getVerdictTitle(verdict),
+		title: summarizeReadinessVerdict(verdict),
 		reason: describeReason(verdict),
 		advice: describeAdvice(readiness, preferences),
 		progress: monitors && describeProgress(monitors),
@@ -75,9 +81,9 @@ function describeAdvice({ verdict, scan: { reading } }: Readiness, preferences: 
 		return describeRemainingDriving(reading.emissionsStatus.distanceSinceClearKm, verdict.nextMonitor, preferences);
 	}
 	if (verdict.reason === "permanentCode") {
-		return t("readiness.advice.permanentCode", {
-			distance: formatDistanceCounter(PERMANENT_CODE_EXEMPTION_KM, preferences),
-		});
+		const { distanceKm, warmUpCount } = PERMANENT_CODE_EXEMPTION;
+		const distance = formatQuantity({ value: distanceKm, unit: "kilometres" }, preferences);
+		return t("readiness.advice.permanentCode", { distance, warmUpCount });
 	}
 	const isPassing = verdict.kind === "pass" || verdict.kind === "likelyPass";
 	const count = listActiveCodes(reading).length;
@@ -85,16 +91,16 @@ function describeAdvice({ verdict, scan: { reading } }: Readiness, preferences: 
 }
 
 function describeRemainingDriving(drivenKm: number | null, monitor: MonitorName, preferences: UnitPreferences): string {
-	const formatDistance = (values: Estimate["values"]): string =>
-		formatEstimate({ values, unit: "kilometres", roundingStep: 10 }, preferences);
-	const minKm = TYPICAL_DISTANCE_KM.min - (drivenKm ?? 0);
-	const maxKm = TYPICAL_DISTANCE_KM.max - (drivenKm ?? 0);
+	if (drivenKm === null) return t("readiness.advice.typicalDistance", { distance: formatTypicalDistance(preferences) });
 
-	if (drivenKm === null) return t("readiness.advice.typicalDistance", { distance: formatDistance([minKm, maxKm]) });
+	const minKm = TYPICAL_DISTANCE_KM.min - drivenKm;
+	const maxKm = TYPICAL_DISTANCE_KM.max - drivenKm;
 	if (maxKm <= 0) return t("readiness.advice.specificConditions", { need: describeMonitorNeed(monitor, preferences) });
-	return minKm >= MIN_REMAINING_DISTANCE_KM
-		? t("readiness.advice.distanceRange", { distance: formatDistance([minKm, maxKm]) })
-		: t("readiness.advice.distanceLimit", { distance: formatDistance([Math.max(maxKm, MIN_REMAINING_DISTANCE_KM)]) });
+	if (minKm >= MIN_REMAINING_DISTANCE_KM) {
+		return t("readiness.advice.distanceRange", { distance: formatDistanceEstimate([minKm, maxKm], preferences) });
+	}
+	const limitKm = Math.max(maxKm, MIN_REMAINING_DISTANCE_KM);
+	return t("readiness.advice.distanceLimit", { distance: formatDistanceEstimate([limitKm], preferences) });
 }
 
 function describeProgress(monitors: MonitorResults): string | null {

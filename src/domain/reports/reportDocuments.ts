@@ -5,7 +5,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import type { MechanicReport } from "./mechanicReport";
 import { buildCodeSections, type ReportSection } from "./reportSections";
-import { buildTextDocument, type TextDocument, type TextSection } from "./textDocument";
+import { buildTextDocument, formatValueLine, type TextDocument, type TextSection } from "./textDocument";
 
 export function buildCodeScanDocument(
 	diagnosis: Diagnosis,
@@ -29,7 +29,7 @@ export function buildMechanicReportDocument(report: MechanicReport): TextDocumen
 
 function convertToTextSection({ heading, notes, rows }: ReportSection): TextSection {
 	const rowLines = rows.flatMap(({ label, value, details = [] }) => [
-		`${label}: ${value}`,
+		formatValueLine({ label, value }),
 		...details.map((detail) => `  ${detail}`),
 	]);
 	return { heading, lines: [...notes, ...rowLines] };

@@ -3,17 +3,22 @@ import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { evaluateReadiness } from "@/domain/readiness/readiness";
 import { buildCodeScan, buildFreezeFrame, buildReading, buildVehicle } from "@/test/builders";
 import { buildModuleScan } from "@/test/moduleBuilders";
+import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
 import { buildMechanicReport } from "./mechanicReport";
 import { renderReportHtml } from "./reportHtml";
 
-const METRIC = { distanceUnit: "kilometres", temperatureUnit: "celsius" };
 const MISFIRE_SCAN = buildCodeScan({
 	reading: buildReading({ stored: ["P0301"], frames: [buildFreezeFrame("P0301", 85)] }),
 });
 
 const catalog = loadCatalog();
 
-function renderReport({ vehicle = buildVehicle(), scan = MISFIRE_SCAN, moduleScans = [], preferences = METRIC } = {}) {
+function renderReport({
+	vehicle = buildVehicle(),
+	scan = MISFIRE_SCAN,
+	moduleScans = [],
+	preferences = METRIC_UNITS,
+} = {}) {
 	const diagnosis = diagnoseScan(scan, catalog, vehicle);
 	const readiness = evaluateReadiness(scan, vehicle);
 	return renderReportHtml(buildMechanicReport({ vehicle, diagnosis, readiness, moduleScans, preferences }));
@@ -25,7 +30,7 @@ it.each([
 	["the urgency", "Fix Now"],
 	["the freeze frame", "85 %"],
 	["the readiness verdict", "Would not pass"],
-])("shows %s", (_part, expectedText) => {
+])("shows %s", (_, expectedText) => {
 	expect(renderReport()).toContain(expectedText);
 });
 
@@ -46,7 +51,7 @@ it("names a list that a partial scan did not read", () => {
 });
 
 it("uses the user's units", () => {
-	expect(renderReport({ preferences: { ...METRIC, distanceUnit: "miles" } })).toContain("746 mi");
+	expect(renderReport({ preferences: US_UNITS })).toContain("746 mi");
 });
 
 it.each([

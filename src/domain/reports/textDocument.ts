@@ -14,7 +14,7 @@ export interface TextDocument {
 
 export interface TextSection {
 	heading: string;
-	lines: string[];
+	lines: (string | null)[];
 }
 
 /** What an export is about. */
@@ -28,9 +28,14 @@ export function getExportBaseName({ title, vehicle, startedAt }: ExportSubject):
 	return `${getVehicleName(vehicle)} ${title} ${format(startedAt, "yyyy-MM-dd HHmm")}`;
 }
 
-/** Leaves out the sections that have no lines. */
+export function formatValueLine({ label, value }: { label: string; value: string }): string {
+	return `${label}: ${value}`;
+}
+
+/** Omits null lines, and sections that have no other line. */
 export function formatTextSections(sections: TextSection[]): string {
 	return sections
+		.map(({ heading, lines }) => ({ heading, lines: lines.filter((line) => line !== null) }))
 		.filter(({ lines }) => lines.length > 0)
 		.map(({ heading, lines }) => [heading.toUpperCase(), ...lines].join("\n"))
 		.join("\n\n");

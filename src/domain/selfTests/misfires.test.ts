@@ -1,8 +1,8 @@
 import { buildMisfireRecords, buildSelfTestScan, buildTestRecord } from "@/test/selfTestBuilders";
-import { assessSelfTests } from "./assessment";
+import { evaluateSelfTests } from "./evaluation";
 import { getWorstPeriod, listMisfires } from "./misfires";
 
-const listScanMisfires = (scanFields) => listMisfires(assessSelfTests(buildSelfTestScan(scanFields)));
+const listScanMisfires = (scanFields) => listMisfires(evaluateSelfTests(buildSelfTestScan(scanFields)));
 
 it("keeps the counts of two ECUs apart", () => {
 	const records = [...buildMisfireRecords([1]), ...buildMisfireRecords([7], { address: "7EA" })];

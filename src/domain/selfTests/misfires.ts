@@ -1,4 +1,4 @@
-import type { SelfTestAssessment } from "./assessment";
+import type { SelfTestEvaluation } from "./evaluation";
 import { getTestKind, isCylinderMonitor } from "./monitors";
 import { isMisfireCount, type RatedTest, type TestOutcome } from "./ratedTest";
 
@@ -8,7 +8,7 @@ const OUTCOMES_BY_SEVERITY: TestOutcome[] = ["failed", "nearLimit", "unrated", "
 export type MisfirePeriod = (typeof MISFIRE_PERIODS)[number];
 
 /** A null count was not reported or not read. */
-export interface CylinderMisfires extends Record<MisfirePeriod, RatedTest | null> {
+interface CylinderMisfires extends Record<MisfirePeriod, RatedTest | null> {
 	monitorId: string;
 }
 
@@ -22,7 +22,7 @@ export function isCylinderMisfireCount(test: RatedTest): boolean {
 }
 
 /** Lists each ECU that counts misfires. An unread cylinder is included, so that the chart shows the gap. */
-export function listMisfires({ scan, tests }: SelfTestAssessment): EcuMisfires[] {
+export function listMisfires({ scan, tests }: SelfTestEvaluation): EcuMisfires[] {
 	const counts = tests.filter(isCylinderMisfireCount);
 	const unreadMonitorIds = scan.reading.unreadMonitorIds.filter(isCylinderMonitor);
 

@@ -1,11 +1,12 @@
 import { buildVehicle } from "@/test/builders";
 import { buildSelfTestScan, buildTestRecord } from "@/test/selfTestBuilders";
-import { assessSelfTests } from "./assessment";
+import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
+import { evaluateSelfTests } from "./evaluation";
 import { buildSelfTestDocument } from "./selfTestDocument";
 
-function buildText(scanFields, { previousRecords = [], temperatureUnit = "celsius" } = {}) {
-	const assessment = assessSelfTests(buildSelfTestScan(scanFields), buildSelfTestScan({ records: previousRecords }));
-	return buildSelfTestDocument(assessment, buildVehicle(), { distanceUnit: "kilometres", temperatureUnit }).text;
+function buildText(scanFields, { previousRecords = [], units = METRIC_UNITS } = {}) {
+	const evaluation = evaluateSelfTests(buildSelfTestScan(scanFields), buildSelfTestScan({ records: previousRecords }));
+	return buildSelfTestDocument(evaluation, buildVehicle(), units).text;
 }
 
 it("lists a test under its monitor with value, outcome, limit and change", () => {
@@ -23,10 +24,7 @@ it("gives no value for a test that has not run", () => {
 it("converts a temperature change without the Fahrenheit offset", () => {
 	const record = buildTestRecord({ testId: "81", scalingId: "16", rawValue: 1400, rawMaximum: 2400 });
 
-	const text = buildText(
-		{ records: [record] },
-		{ previousRecords: [{ ...record, rawValue: 1300 }], temperatureUnit: "fahrenheit" },
-	);
+	const text = buildText({ records: [record] }, { previousRecords: [{ ...record, rawValue: 1300 }], units: US_UNITS });
 
 	expect(text).toContain("212.0 °F · Passed · Allowed: up to 392.0 °F · Up 18.0 °F");
 });
@@ -34,7 +32,7 @@ it("converts a temperature change without the Fahrenheit offset", () => {
 it("names each ECU when several report", () => {
 	const text = buildText({ records: [buildTestRecord(), buildTestRecord({ address: "7EA" })] });
 
-	expect(text.match(/MODULE \w+/g)).toEqual(["MODULE 7E8", "MODULE 7EA"]);
+	expect(text.match(/CONTROL UNIT \w+/g)).toEqual(["CONTROL UNIT 7E8", "CONTROL UNIT 7EA"]);
 });
 
 it("labels a partial reading even when a failed test takes the headline", () => {

@@ -3,14 +3,14 @@ import { convertQuantity, formatNumber, getUnitSymbol } from "@/domain/units/qua
 import { type Unit, unitSchema } from "@/domain/units/unit";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
-import { getTestName } from "./monitors";
+import { getTestName } from "./monitorText";
 import type { RatedTest } from "./ratedTest";
 import { getScaling, type TestUnit } from "./scalings";
 
 const MAX_DECIMAL_COUNT = 4;
 
 /** A null field does not apply to the test. */
-export interface TestDescription {
+interface TestText {
 	name: string;
 	outcome: string;
 	value: { amount: string; symbol: string } | null;
@@ -55,8 +55,9 @@ function createValueFormatter(scalingId: string, preferences: UnitPreferences): 
 }
 
 function describeLimits({ minimum, maximum }: RatedTest, { formatValue }: ValueFormatter): string | null {
-	if (minimum === null)
+	if (minimum === null) {
 		return maximum === null ? null : t("selfTests.limits.maximum", { maximum: formatValue(maximum) });
+	}
 	if (maximum === null) return t("selfTests.limits.minimum", { minimum: formatValue(minimum) });
 	return t("selfTests.limits.both", { minimum: formatValue(minimum), maximum: formatValue(maximum) });
 }
@@ -68,7 +69,7 @@ function describeChange({ value, previousValue }: RatedTest, { formatDifference 
 	return value > previousValue ? t("selfTests.change.up", { amount }) : t("selfTests.change.down", { amount });
 }
 
-export function describeTest(test: RatedTest, preferences: UnitPreferences): TestDescription {
+export function describeTest(test: RatedTest, preferences: UnitPreferences): TestText {
 	const heading = { name: getTestName(test), outcome: t(`selfTests.outcome.${test.outcome}`) };
 	if (test.outcome === "notRun") return { ...heading, value: null, limits: null, change: null };
 
@@ -82,6 +83,6 @@ export function describeTest(test: RatedTest, preferences: UnitPreferences): Tes
 }
 
 /** Returns the whole description as one line, for an export or a screen reader. */
-export function formatTestLine({ name, outcome, value, limits, change }: TestDescription): string {
+export function formatTestLine({ name, outcome, value, limits, change }: TestText): string {
 	return `${name}: ${joinSummary([value && appendSymbol(value.amount, value.symbol), outcome, limits, change])}`;
 }

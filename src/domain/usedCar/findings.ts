@@ -1,8 +1,9 @@
 import type { CodeList, CodeReading, EmissionsStatus } from "@/domain/codes/codeScan";
+import { PERMANENT_CODE_EXEMPTION } from "@/domain/readiness/inspectionRules";
 import { countSupportedMonitors, getMonitorResults } from "@/domain/readiness/monitorResults";
 
 /** In display order. */
-export const TOPICS = [
+export const FINDING_KINDS = [
 	"warningLight",
 	"storedCodes",
 	"pendingCodes",
@@ -13,12 +14,12 @@ export const TOPICS = [
 	"distanceWithLightOn",
 ] as const;
 
-export type Topic = (typeof TOPICS)[number];
+export type FindingKind = (typeof FINDING_KINDS)[number];
 export type FindingState = "flagged" | "normal" | "notReported";
-export type Findings = Record<Topic, FindingState>;
+export type Findings = Record<FindingKind, FindingState>;
 
 /** Below either limit, an unrepaired fault may not have set its code again. */
-export const RECENT_CLEAR_LIMITS = { distanceKm: 322, warmUpCount: 15 };
+export const RECENT_CLEAR_LIMITS = PERMANENT_CODE_EXEMPTION;
 
 export function evaluateFindings({ emissionsStatus, stored, pending, permanent }: CodeReading): Findings {
 	const { distanceSinceClearKm, warmUpsSinceClear, distanceWithMilOnKm } = emissionsStatus;

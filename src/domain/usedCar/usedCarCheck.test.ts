@@ -42,8 +42,8 @@ it.each([
 	["warmUpsSinceClear", { emissionsStatus: { warmUpsSinceClear: null } }],
 	["monitors", { unsupported: SPARK_MONITORS }],
 	["distanceWithLightOn", { emissionsStatus: { distanceWithMilOnKm: null } }],
-])("is inconclusive when %s is not reported", (topic, scan) => {
-	expect(evaluateScan(scan)).toMatchObject({ verdict: "inconclusive", findings: { [topic]: "notReported" } });
+])("is inconclusive when %s is not reported", (kind, scan) => {
+	expect(evaluateScan(scan)).toMatchObject({ verdict: "inconclusive", findings: { [kind]: "notReported" } });
 });
 
 it("keeps a recent clear as a concern beside a fault", () => {

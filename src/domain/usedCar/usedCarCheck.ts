@@ -1,12 +1,12 @@
 import { listActiveCodes } from "@/domain/codes/codeChanges";
 import type { CodeReading, CodeScan } from "@/domain/codes/codeScan";
-import { evaluateFindings, type Findings, type Topic } from "./findings";
+import { evaluateFindings, type FindingKind, type Findings } from "./findings";
 
 /** Most serious first. */
 const CONCERNS = ["fault", "recentClear", "earlierFault", "incompleteMonitors"] as const;
 
 /** What one or more flagged findings point to. */
-export type Concern = (typeof CONCERNS)[number];
+type Concern = (typeof CONCERNS)[number];
 export type UsedCarVerdict = Concern | "clearedFault" | "inconclusive" | "nothingFound";
 
 export interface UsedCarCheck {
@@ -24,7 +24,7 @@ export function evaluateUsedCar(scan: CodeScan): UsedCarCheck {
 }
 
 function listConcerns(findings: Findings, reading: CodeReading): Concern[] {
-	const isFlagged = (topic: Topic): boolean => findings[topic] === "flagged";
+	const isFlagged = (kind: FindingKind): boolean => findings[kind] === "flagged";
 	const activeCodes = listActiveCodes(reading);
 	const hasPermanentOnlyCode = reading.permanent.codes.some((code) => !activeCodes.includes(code));
 	const isPresent: Record<Concern, boolean> = {

@@ -1,6 +1,7 @@
 import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { buildCodeInfo, buildVehicle } from "@/test/builders";
-import { buildReadinessScan, US_UNITS } from "@/test/readinessBuilders";
+import { buildReadinessScan } from "@/test/readinessBuilders";
+import { US_UNITS } from "@/test/unitPreferences";
 import { evaluateUsedCar } from "./usedCarCheck";
 import { buildUsedCarDocument } from "./usedCarDocument";
 import { describeUsedCar } from "./usedCarText";
@@ -19,9 +20,9 @@ it("states the signs of a recent clear in the user's units", () => {
 	const scan = { incomplete: ["catalyst"], emissionsStatus: { distanceSinceClearKm: 50, warmUpsSinceClear: 2 } };
 
 	expect(describeScan(scan).findings.flagged).toMatchObject([
-		{ name: "Distance since cleared", value: "31 mi", meaning: expect.stringContaining("200 mi") },
-		{ name: "Warm-ups since cleared", value: "2" },
-		{ name: "Checks finished", value: "4 of 5" },
+		{ label: "Distance since cleared", value: "31 mi", meaning: expect.stringContaining("200 mi") },
+		{ label: "Warm-ups since cleared", value: "2" },
+		{ label: "Checks complete", value: "4 of 5" },
 	]);
 });
 
@@ -34,7 +35,7 @@ it("gives a battery change as an innocent explanation for a recent clear", () =>
 it("does not describe an unread list as empty", () => {
 	const { findings } = describeScan({ states: { pending: "incomplete" } });
 
-	expect(findings.notReported).toMatchObject([{ name: "Pending codes", value: "Not reported" }]);
+	expect(findings.notReported).toMatchObject([{ label: "Pending codes", value: "Not reported" }]);
 });
 
 it("marks a saturated warm-up counter as a lower bound", () => {

@@ -1,19 +1,20 @@
 import type { CodeList, CodeReading } from "@/domain/codes/codeScan";
+import { formatDistanceCounter, formatWarmUpCounter } from "@/domain/readiness/counters";
 import { countSupportedMonitors, getMonitorResults } from "@/domain/readiness/monitorResults";
-import { formatDistanceCounter, formatEstimate, formatWarmUpCounter } from "@/domain/readiness/quantityText";
 import type { UnitPreferences } from "@/domain/settings/settings";
+import { formatDistanceEstimate } from "@/domain/units/estimate";
 import { t } from "@/i18n";
-import { type FindingState, RECENT_CLEAR_LIMITS, TOPICS, type Topic } from "./findings";
+import { FINDING_KINDS, type FindingKind, type FindingState, RECENT_CLEAR_LIMITS } from "./findings";
 import type { UsedCarCheck, UsedCarVerdict } from "./usedCarCheck";
 
 export interface FindingText {
-	name: string;
+	label: string;
 	value: string;
 	/** Why the value matters when it is flagged. */
 	meaning: string;
 }
 
-export interface UsedCarText {
+interface UsedCarText {
 	title: string;
 	message: string;
 	findings: Record<FindingState, FindingText[]>;
@@ -21,7 +22,6 @@ export interface UsedCarText {
 	sellerQuestions: string[];
 }
 
-/** Returns the verdict in two words. */
 export function summarizeUsedCarVerdict(verdict: UsedCarVerdict): string {
 	return t(`usedCar.verdict.${verdict}.summary`);
 }
@@ -31,15 +31,12 @@ export function describeUsedCar(
 	preferences: UnitPreferences,
 ): UsedCarText {
 	const values = formatValues(scan.reading, preferences);
-	const distance = formatEstimate(
-		{ values: [RECENT_CLEAR_LIMITS.distanceKm], unit: "kilometres", roundingStep: 10 },
-		preferences,
-	);
+	const distance = formatDistanceEstimate([RECENT_CLEAR_LIMITS.distanceKm], preferences);
 	const describeFindings = (state: FindingState): FindingText[] =>
-		TOPICS.filter((topic) => findings[topic] === state).map((topic) => ({
-			name: t(`usedCar.topic.${topic}.name`),
-			value: (state === "notReported" ? null : values[topic]) ?? t("usedCar.notReported"),
-			meaning: t(`usedCar.topic.${topic}.meaning`, { distance }),
+		FINDING_KINDS.filter((kind) => findings[kind] === state).map((kind) => ({
+			label: t(`usedCar.finding.${kind}.label`),
+			value: (state === "notReported" ? null : values[kind]) ?? t("usedCar.notReported"),
+			meaning: t(`usedCar.finding.${kind}.meaning`, { distance }),
 		}));
 
 	return {
@@ -55,7 +52,7 @@ export function describeUsedCar(
 	};
 }
 
-function formatValues(reading: CodeReading, preferences: UnitPreferences): Record<Topic, string | null> {
+function formatValues(reading: CodeReading, preferences: UnitPreferences): Record<FindingKind, string | null> {
 	const { monitorStatus, distanceSinceClearKm, warmUpsSinceClear, distanceWithMilOnKm } = reading.emissionsStatus;
 	const formatDistance = (km: number | null): string | null =>
 		km === null ? null : formatDistanceCounter(km, preferences);

@@ -44,8 +44,9 @@ export function ClearCodesScreen({ navigation, route }: StackScreenProps<"ClearC
 	}, [state, navigation, vehicleId]);
 
 	if (!vehicle) return null;
-	if (state.phase === "connectionFailed")
+	if (state.phase === "connectionFailed") {
 		return <ConnectionFailedScreen failure={state.failure} onRetry={store.prepareClear} />;
+	}
 	if (state.phase === "blocked") {
 		return (
 			<ClearBlockedScreen

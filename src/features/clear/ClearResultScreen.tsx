@@ -1,27 +1,24 @@
 import History from "lucide-react-native/icons/history";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { CodeChangeList } from "@/components/fixCheck/CodeChangeList";
 import { FixCheckCard } from "@/components/fixCheck/FixCheckCard";
 import { CLEAR_OUTCOME_APPEARANCE } from "@/components/fixCheck/fixCheckAppearance";
+import { useRecordOverline } from "@/components/history/useRecordOverline";
+import { TextExportButton } from "@/components/sharing/TextExportButton";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { ItemRow } from "@/components/ui/ItemRow";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
-import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { ValueRow } from "@/components/ui/ValueRow";
+import { buildClearDocument } from "@/domain/clear/clearDocument";
 import { getClearOutcome, listClearChanges, selectFollowUp } from "@/domain/clear/clearOutcome";
-import { buildClearDocument, describeClear, describeEcuResponse, describeVerification } from "@/domain/clear/clearText";
+import { describeClear, describeEcuResponse, describeVerification } from "@/domain/clear/clearText";
 import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
-import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useAppContext, useSettings, useStorageQuery, useVehicle } from "@/stores/hooks";
 
@@ -30,13 +27,13 @@ export function ClearResultScreen({ navigation, route }: StackScreenProps<"Clear
 	const { catalog } = useAppContext();
 	const vehicle = useVehicle(vehicleId);
 	const settings = useSettings();
-	const currentDate = useCurrentDate();
 	const record = useStorageQuery((storage) => storage.clearRecords.findById(vehicleId, clearId));
 	const { fixCheck, scanBefore, latestScan } = useStorageQuery((storage) => ({
 		fixCheck: storage.fixChecks.list(vehicleId).find((candidate) => candidate.clearId === clearId),
 		scanBefore: record && storage.codeScans.findById(vehicleId, record.scanBefore.id),
 		latestScan: storage.codeScans.findLatest(vehicleId),
 	}));
+	const overline = useRecordOverline(vehicle, record);
 	if (!vehicle || !record) return null;
 
 	const { title, summary, message } = describeClear(record);
@@ -55,15 +52,9 @@ export function ClearResultScreen({ navigation, route }: StackScreenProps<"Clear
 
 	return (
 		<Screen
-			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(record.startedAt, currentDate)])}
+			overline={overline}
 			title={title}
-			headerRight={
-				<RoundButton
-					icon={Share}
-					label={t("common.exportText")}
-					onPress={() => navigation.navigate("TextExport", buildClearDocument(record, vehicle, catalog, settings))}
-				/>
-			}
+			headerRight={<TextExportButton buildDocument={() => buildClearDocument(record, vehicle, catalog, settings)} />}
 			footer={footerByFollowUp[selectFollowUp(record, latestScan)]}
 		>
 			<Banner {...CLEAR_OUTCOME_APPEARANCE[getClearOutcome(record)]} title={summary} message={message} />

@@ -1,15 +1,14 @@
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { CodeActions } from "@/components/fixCheck/CodeActions";
 import { FixCheckCard } from "@/components/fixCheck/FixCheckCard";
+import { TextExportButton } from "@/components/sharing/TextExportButton";
 import { Button } from "@/components/ui/Button";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckDocument";
 import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
-import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckText";
 import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
@@ -48,11 +47,7 @@ export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck
 			overline={joinSummary([getVehicleName(vehicle), clearedAt])}
 			title={t("fixCheck.title")}
 			headerRight={
-				<RoundButton
-					icon={Share}
-					label={t("common.exportText")}
-					onPress={() => navigation.navigate("TextExport", buildFixCheckDocument(fixCheck, vehicle, catalog, settings))}
-				/>
+				<TextExportButton buildDocument={() => buildFixCheckDocument(fixCheck, vehicle, catalog, settings)} />
 			}
 			footer={
 				status.decidingCode.state === "watching" ? (

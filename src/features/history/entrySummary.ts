@@ -10,23 +10,23 @@ import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { FIX_CHECK_APPEARANCE } from "@/components/fixCheck/fixCheckAppearance";
 import { MODULE_ICON } from "@/components/modules/moduleAppearance";
 import { READINESS_APPEARANCE } from "@/components/readiness/readinessAppearance";
-import { USED_CAR_APPEARANCE } from "@/components/readiness/usedCarAppearance";
 import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance";
+import { USED_CAR_APPEARANCE } from "@/components/usedCar/usedCarAppearance";
 import type { Catalog } from "@/domain/catalog/codeInfo";
 import { describeClear } from "@/domain/clear/clearText";
+import { summarizeCodes } from "@/domain/codes/codeText";
 import { type Diagnosis, diagnoseScan } from "@/domain/codes/diagnosis";
 import { describeCodeCount, describeHeadline } from "@/domain/codes/diagnosisText";
 import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
-import { summarizeCodes } from "@/domain/fixCheck/fixCheckText";
 import type { HistoryEntry } from "@/domain/history/historyEntry";
 import { describeScanChanges } from "@/domain/history/scanChangeText";
 import { isModuleScanFinished } from "@/domain/modules/moduleScan";
 import { describeModuleCodes } from "@/domain/modules/moduleText";
 import { evaluateReadiness } from "@/domain/readiness/readiness";
-import { getVerdictTitle } from "@/domain/readiness/readinessText";
+import { summarizeReadinessVerdict } from "@/domain/readiness/readinessText";
 import { describeRecording } from "@/domain/recording/recordingText";
-import { assessSelfTests } from "@/domain/selfTests/assessment";
-import { describeSelfTestVerdict } from "@/domain/selfTests/assessmentText";
+import { evaluateSelfTests } from "@/domain/selfTests/evaluation";
+import { describeSelfTestVerdict } from "@/domain/selfTests/evaluationText";
 import { evaluateUsedCar } from "@/domain/usedCar/usedCarCheck";
 import { summarizeUsedCarVerdict } from "@/domain/usedCar/usedCarText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
@@ -34,7 +34,7 @@ import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
 import type { Tone } from "@/theme/tokens";
 
-export interface EntrySummary {
+interface EntrySummary {
 	icon: LucideIcon;
 	tone: Tone;
 	title: string;
@@ -42,20 +42,20 @@ export interface EntrySummary {
 }
 
 export function summarizeEntry(entry: HistoryEntry, vehicle: Vehicle, catalog: Catalog): EntrySummary {
-	const changes = "previousScan" in entry ? describeScanChanges(entry.previousScan, entry.record) : "";
+	const changes = "previousScan" in entry ? describeScanChanges(entry) : "";
 
 	switch (entry.kind) {
 		case "codeScan":
 			return summarizeDiagnosis(diagnoseScan(entry.record, catalog, vehicle), changes);
 		case "readinessScan": {
 			const { verdict } = evaluateReadiness(entry.record, vehicle);
-			const title = t("history.entry.readiness", { verdict: getVerdictTitle(verdict) });
+			const title = t("history.entry.readiness", { verdict: summarizeReadinessVerdict(verdict) });
 			return { icon: ClipboardCheck, tone: READINESS_APPEARANCE[verdict.kind].tone, title, detail: changes };
 		}
 		case "usedCarScan": {
 			const { verdict } = evaluateUsedCar(entry.record);
 			const detail = joinSummary([summarizeUsedCarVerdict(verdict), changes]);
-			return { icon: ScanSearch, tone: USED_CAR_APPEARANCE[verdict].tone, title: t("history.entry.usedCar"), detail };
+			return { icon: ScanSearch, tone: USED_CAR_APPEARANCE[verdict].tone, title: t("usedCar.title"), detail };
 		}
 		case "clear": {
 			const { title, summary } = describeClear(entry.record);
@@ -72,13 +72,13 @@ export function summarizeEntry(entry: HistoryEntry, vehicle: Vehicle, catalog: C
 			return { icon: MODULE_ICON, tone: "neutral", title: t("history.entry.moduleScan"), detail };
 		}
 		case "selfTestScan": {
-			const { verdict } = assessSelfTests(entry.record);
+			const { verdict } = evaluateSelfTests(entry.record);
 			const { tone } = SELF_TEST_APPEARANCE[verdict.kind];
 			return {
 				icon: FlaskConical,
 				tone,
-				title: t("history.entry.selfTests"),
-				detail: describeSelfTestVerdict(verdict).label,
+				title: t("selfTests.title"),
+				detail: describeSelfTestVerdict(verdict).summary,
 			};
 		}
 		case "recording":

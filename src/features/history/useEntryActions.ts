@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRecordingExport } from "@/components/sharing/useRecordingExport";
-import { buildClearDocument } from "@/domain/clear/clearText";
+import { buildClearDocument } from "@/domain/clear/clearDocument";
 import { diagnoseScan } from "@/domain/codes/diagnosis";
-import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckText";
+import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckDocument";
 import type { HistoryEntry } from "@/domain/history/historyEntry";
 import { buildModuleScanDocument } from "@/domain/modules/moduleDocuments";
 import { evaluateReadiness } from "@/domain/readiness/readiness";
 import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
 import { buildCodeScanDocument } from "@/domain/reports/reportDocuments";
 import type { TextDocument } from "@/domain/reports/textDocument";
-import { assessSelfTests } from "@/domain/selfTests/assessment";
+import { evaluateSelfTests } from "@/domain/selfTests/evaluation";
 import { buildSelfTestDocument } from "@/domain/selfTests/selfTestDocument";
 import { buildUsedCarDocument } from "@/domain/usedCar/usedCarDocument";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
@@ -58,7 +58,7 @@ export function useEntryActions(vehicle: Vehicle): EntryActions {
 				return buildModuleScanDocument(record, vehicle);
 			case "selfTestScan":
 				return buildSelfTestDocument(
-					assessSelfTests(record, findPreviousSelfTestScan(storage, record)),
+					evaluateSelfTests(record, findPreviousSelfTestScan(storage, record)),
 					vehicle,
 					settings,
 				);

@@ -24,7 +24,7 @@ it.each([
 ])("checks the fuel level of the %s scenario on request", async (scenario, expectedLabel) => {
 	await openEvapGuide(scenario);
 
-	await pressButton("Check the car");
+	await pressButton("Scan now");
 
 	expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
@@ -32,7 +32,7 @@ it.each([
 it("says when the monitor has completed", async () => {
 	await openEvapGuide("healthy");
 
-	await pressButton("Check the car");
+	await pressButton("Scan now");
 
 	expect(await screen.findByText("This check has finished")).toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ it("says when the monitor has completed", async () => {
 it("warns against driving when the check finds a Fix Now code", async () => {
 	await openEvapGuide("misfire");
 
-	await pressButton("Check the car");
+	await pressButton("Scan now");
 
 	expect(await screen.findByText("Don't set off")).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ it("explains a lost connection", async () => {
 	const { simulator } = await openEvapGuide("not-ready");
 	simulator.injectFault({ kind: "disconnect", commandPattern: /^03/ });
 
-	await pressButton("Check the car");
+	await pressButton("Scan now");
 
 	expect(await screen.findByText("Adapter disconnected")).toBeOnTheScreen();
 });

@@ -41,14 +41,15 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 		if (checkedVehicleId !== vehicleId) navigation.popTo("Readiness", { vehicleId: checkedVehicleId });
 	}
 
-	if (checkState.phase === "failed")
+	if (checkState.phase === "failed") {
 		return <ConnectionFailedScreen failure={checkState.failure} onRetry={checkVehicle} />;
+	}
 
 	return (
 		<Screen
 			// Each result remounts the scroll view at the top, where a warning not to drive would appear.
 			key={check?.scan.id}
-			overline={t("readiness.guide.overline", { technicalName: t(`readiness.monitor.${monitor}.technicalName`) })}
+			overline={t("readiness.guide.overline")}
 			title={t(`readiness.monitor.${monitor}.name`)}
 			subtitle={t(`readiness.monitor.${monitor}.purpose`)}
 			headerCenter={<AdapterStatus />}
@@ -58,7 +59,7 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 				) : (
 					<Button
 						icon={ScanLine}
-						label={check ? t("readiness.guide.checkAgain") : t("readiness.guide.checkCar")}
+						label={check ? t("codes.scanAgain") : t("dashboard.scanNow")}
 						onPress={checkVehicle}
 					/>
 				)
@@ -75,8 +76,8 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 				<DriveChecklist items={buildDriveChecklist(monitor, check, settings)} isChecking={isChecking} />
 				<Footnote>
 					{check
-						? t("readiness.guide.checkedAt", { time: formatRelativeDateTime(check.scan.startedAt, currentDate) })
-						: t("readiness.guide.checkHint")}
+						? t("readiness.guide.scannedAt", { time: formatRelativeDateTime(check.scan.startedAt, currentDate) })
+						: t("readiness.guide.scanHint")}
 				</Footnote>
 			</Section>
 			<Section label={t("readiness.guide.steps")}>

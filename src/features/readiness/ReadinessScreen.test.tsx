@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildReadinessScan } from "@/test/readinessBuilders";
+import { buildCodeScan } from "@/test/builders";
+import { buildClearRecord } from "@/test/fixCheckBuilders";
 import { pressButton, pressControl, renderApp } from "@/test/renderApp";
 
 async function openReadiness(options) {
@@ -58,10 +59,8 @@ it("explains an electric car without asking for an adapter", async () => {
 
 it("shows the tile as not known after a clear that no scan has followed", async () => {
 	const seed = (storage, { id: vehicleId }) => {
-		const scanBefore = { ...buildReadinessScan(), vehicleId, startedAt: "2027-01-08T10:00:00.000Z" };
-		const clear = { id: scanBefore.id, vehicleId, startedAt: "2027-01-08T10:01:00.000Z" };
-		storage.codeScans.save(scanBefore);
-		storage.clearRecords.save({ ...clear, scanBefore, ecuResponses: [], scanAfter: null });
+		storage.codeScans.save(buildCodeScan({ vehicleId, startedAt: "2020-01-01T09:00:00.000Z" }));
+		storage.clearRecords.save(buildClearRecord({ vehicleId, ecuResponses: [], scanAfter: null }));
 	};
 	await renderApp({ scenario: "healthy", seed });
 

@@ -31,8 +31,9 @@ export function SelfTestScanScreen({ navigation, route }: StackScreenProps<"Self
 	});
 
 	if (!vehicle) return null;
-	if (scanState.phase === "connectionFailed")
+	if (scanState.phase === "connectionFailed") {
 		return <ConnectionFailedScreen failure={scanState.failure} onRetry={restartScan} />;
+	}
 
 	const isConnected = scanState.phase === "reading" || scanState.phase === "finished";
 	const scan = isConnected ? scanState.scan : null;

@@ -9,7 +9,7 @@ async function openSelfTests() {
 
 async function readSelfTests() {
 	await openSelfTests();
-	await pressButton("Read self-tests");
+	await pressButton("Scan now");
 }
 
 function createScanSeed(scanFields) {
@@ -23,7 +23,7 @@ it("shows each cylinder's misfires with the change since the previous reading", 
 	await renderApp({ scenario: "misfire", seed: createScanSeed({ records: buildMisfireRecords([20]) }) });
 	await openSelfTests();
 
-	await pressButton("Read again");
+	await pressButton("Scan again");
 
 	expect(await screen.findByRole("img", { name: /^Cylinder 1 .*: 184 · Failed .* Up 164$/ })).toBeOnTheScreen();
 });

@@ -1,45 +1,35 @@
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import FlaskConicalOff from "lucide-react-native/icons/flask-conical-off";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
+import { useRecordOverline } from "@/components/history/useRecordOverline";
+import { TextExportButton } from "@/components/sharing/TextExportButton";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconTile } from "@/components/ui/Icon";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
-import { useCurrentDate } from "@/components/ui/useCurrentDate";
-import { describeSelfTestVerdict } from "@/domain/selfTests/assessmentText";
+import { describeSelfTestVerdict } from "@/domain/selfTests/evaluationText";
 import { buildSelfTestDocument } from "@/domain/selfTests/selfTestDocument";
-import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useSettings, useVehicle } from "@/stores/hooks";
-import { useSelfTestAssessment } from "@/stores/selfTestQueries";
+import { useSelfTestEvaluation } from "@/stores/selfTestQueries";
 import { SelfTestResults } from "./components/SelfTestResults";
 
 export function SelfTestsScreen({ navigation, route }: StackScreenProps<"SelfTests">): ReactNode {
 	const { vehicleId, scanId } = route.params;
 	const vehicle = useVehicle(vehicleId);
-	const assessment = useSelfTestAssessment(vehicleId, scanId);
+	const evaluation = useSelfTestEvaluation(vehicleId, scanId);
 	const settings = useSettings();
-	const currentDate = useCurrentDate();
+	const overline = useRecordOverline(vehicle, evaluation?.scan ?? null);
 	if (!vehicle) return null;
 
 	const startScan = (): void => navigation.navigate("SelfTestScan", { vehicleId });
-	const heading = {
-		title: t("selfTests.title"),
-		overline: joinSummary([
-			getVehicleName(vehicle),
-			assessment && formatRelativeDateTime(assessment.scan.startedAt, currentDate),
-		]),
-	};
+	const heading = { overline, title: t("selfTests.title") };
 
-	if (!assessment) {
+	if (!evaluation) {
 		return (
-			<Screen {...heading} footer={<Button icon={ScanLine} label={t("selfTests.read")} onPress={startScan} />}>
+			<Screen {...heading} footer={<Button icon={ScanLine} label={t("dashboard.scanNow")} onPress={startScan} />}>
 				<EmptyState
 					illustration={<IconTile icon={FlaskConical} tone="primary" size="large" />}
 					title={t("selfTests.intro.title")}
@@ -49,17 +39,14 @@ export function SelfTestsScreen({ navigation, route }: StackScreenProps<"SelfTes
 		);
 	}
 
-	const { scan, verdict } = assessment;
+	const { scan, verdict } = evaluation;
 	if (verdict.kind === "unsupported" || verdict.kind === "unsupportedProtocol") {
 		const { title, message } = describeSelfTestVerdict(verdict);
 		return (
 			<Screen {...heading}>
 				<EmptyState illustration={<IconTile icon={FlaskConicalOff} size="large" />} title={title} message={message}>
-					<Button
-						label={t("selfTests.checkReadiness")}
-						onPress={() => navigation.replace("Readiness", { vehicleId })}
-					/>
-					<Button variant="secondary" label={t("selfTests.readAgain")} onPress={startScan} />
+					<Button label={t("selfTests.seeReadiness")} onPress={() => navigation.replace("Readiness", { vehicleId })} />
+					<Button variant="secondary" label={t("codes.scanAgain")} onPress={startScan} />
 				</EmptyState>
 			</Screen>
 		);
@@ -69,16 +56,10 @@ export function SelfTestsScreen({ navigation, route }: StackScreenProps<"SelfTes
 		<Screen
 			key={scan.id}
 			{...heading}
-			headerRight={
-				<RoundButton
-					icon={Share}
-					label={t("common.exportText")}
-					onPress={() => navigation.navigate("TextExport", buildSelfTestDocument(assessment, vehicle, settings))}
-				/>
-			}
-			footer={<Button icon={ScanLine} label={t("selfTests.readAgain")} onPress={startScan} />}
+			headerRight={<TextExportButton buildDocument={() => buildSelfTestDocument(evaluation, vehicle, settings)} />}
+			footer={<Button icon={ScanLine} label={t("codes.scanAgain")} onPress={startScan} />}
 		>
-			<SelfTestResults assessment={assessment} />
+			<SelfTestResults evaluation={evaluation} />
 		</Screen>
 	);
 }

@@ -13,7 +13,7 @@ async function openUsedCarCheck(options) {
 it("reports a recent clear with an innocent explanation", async () => {
 	await openUsedCarCheck({ scenario: "not-ready" });
 
-	await pressButton("Check this car");
+	await pressButton("Scan this car");
 
 	expect(await screen.findByLabelText(/^Distance since cleared, 50 km/)).toBeOnTheScreen();
 	expect(screen.getByText(/A new or flat battery/)).toBeOnTheScreen();
@@ -23,7 +23,7 @@ it("is inconclusive for a car without counters or permanent codes", async () => 
 	const { simulator } = await openUsedCarCheck({ scenario: "healthy" });
 	simulator.swapVehicle(overrideEngineEcu(SCENARIOS.healthy, { supportedPids: [0x01], permanentCodes: null }));
 
-	await pressButton("Check this car");
+	await pressButton("Scan this car");
 
 	expect(await screen.findByText("Not enough to tell")).toBeOnTheScreen();
 	expect(screen.getAllByLabelText(/, Not reported$/)).toHaveLength(4);
@@ -37,7 +37,7 @@ it("checks the car that the buyer adds from the intro", async () => {
 	await enterText("Model", "Polo");
 	await pressButton("Save vehicle");
 
-	await pressButton("Check this car");
+	await pressButton("Scan this car");
 
 	expect(await screen.findByText(/^Polo · Today/)).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ it("checks the car that the buyer adds from the intro", async () => {
 it("evaluates the latest ordinary scan on request", async () => {
 	await openUsedCarCheck({ scenario: "healthy", seed: seedCodeScans(buildReadinessScan({ pending: ["P0171"] })) });
 
-	await pressButton("Use the last scan instead");
+	await pressButton("Use the latest scan instead");
 
 	expect(await screen.findByText("The car reports a fault")).toBeOnTheScreen();
 });

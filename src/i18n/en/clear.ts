@@ -18,8 +18,7 @@ export const clear = {
 	dialog: {
 		title: "Clear codes?",
 		message:
-			"This turns the warning light off but repairs nothing. It also resets the readiness monitors, so the car needs {{distance}} of mixed driving before an emissions test.",
-		distance: { miles: "50–100 miles", kilometres: "80–160 km" },
+			"This turns the warning light off but repairs nothing. It also resets the readiness checks, so the car needs {{distance}} of mixed driving before an emissions test.",
 		fixNowWarning: "Unless it has been repaired, a Fix Now fault is still there. Stop driving or get it seen today.",
 		keep: "Keep them",
 	},
@@ -68,25 +67,25 @@ export const clear = {
 	outcome: {
 		cleared: {
 			title: "Codes cleared",
-			summary: "The codes are gone",
-			message: "A second read found none. That isn't proof of a repair: a fault that is still there will come back.",
+			summary: "The codes were erased",
+			message: "A second scan found none. That isn't proof of a repair: a fault that is still there will come back.",
 		},
 		permanentCodesRemain: {
 			title: "Codes cleared",
 			summary: "Permanent codes remain",
 			message:
-				"That is normal: no tool can erase them. The car does it by itself once you drive and its own test passes.",
+				"That is normal: no tool can erase them. The car does it by itself once you drive and its own check passes.",
 		},
 		faultReturned: {
 			title: "Fault returned",
 			summary: "The car still reports a fault",
-			message: "It accepted the clear, then reported a fault at the next read. It needs a repair, not another clear.",
+			message: "It accepted the clear, then reported a fault at the next scan. It needs a repair, not another clear.",
 		},
 		partlyCleared: {
 			title: "Partly cleared",
 			summary: "Not every control unit cleared",
 			message:
-				"One of the car's computers refused or didn't answer. If codes are left, turn the ignition off for 30 seconds, then on, and try again.",
+				"One of them refused or didn't answer. If codes are left, turn the ignition off for 30 seconds, then on, and try again.",
 		},
 		refused: {
 			title: "Not cleared",
@@ -102,7 +101,7 @@ export const clear = {
 			title: "Result unknown",
 			summary: "The clear wasn't confirmed",
 			message:
-				"The car couldn't be read afterwards, so the codes may or may not be gone. The next full scan will tell.",
+				"The car couldn't be read afterwards, so the codes may or may not have been erased. The next full scan will tell.",
 		},
 	},
 	result: {
@@ -112,7 +111,7 @@ export const clear = {
 		response: { accepted: "Accepted", refused: "Refused ({{reasonCode}})", noResponse: "No answer" },
 		scanBefore: "Scan before clearing",
 		scanBeforeHint: "The codes and freeze frame as they were",
-		readAgain: "Read again {{time}}",
+		verifiedAt: "Scanned again {{time}}",
 		freezeFrame: "Freeze frame before clearing · {{code}}",
 		scanToFindOut: "Scan to find out",
 	},

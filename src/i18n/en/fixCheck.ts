@@ -2,7 +2,7 @@ export const fixCheck = {
 	title: "Fix Check",
 	verify: "Verify fix",
 	comparisonTitle: "What changed",
-	driveGuide: "How to drive so that this test runs",
+	driveGuide: "How to drive so that this check runs",
 	clearedAt: "Cleared {{time}}",
 	state: { watching: "Watching", held: "Held", returned: "Returned" },
 	headline: {
@@ -22,10 +22,10 @@ export const fixCheck = {
 	restarted: "The car's memory was erased by another tool or a battery disconnection, so the count restarted.",
 	requirement: {
 		none: "Scan again after your next drive.",
-		monitor: "Waiting for the car's own test: {{monitorName}}.",
+		monitor: "Waiting for the car's own check: {{monitorName}}.",
 		distance: "Drive at least {{distance}}, then scan again.",
 		laterDay: "Drive the car, then scan again on another day.",
-		permanentCodeErased: "Waiting for the car to pass its own test and erase the permanent code.",
+		permanentCodeErased: "Waiting for the car to pass its own check and erase the permanent code.",
 	},
 	section: {
 		codes: "Cleared codes",
@@ -37,7 +37,7 @@ export const fixCheck = {
 	explanation:
 		"A scan is clean when it is complete, the code is absent and the car has had the chance to test for it again.",
 	observation: {
-		afterClear: "Read after clearing",
+		afterClear: "Scan after clearing",
 		found: "Found {{codes}}",
 		partial: "Partial scan",
 		absent: "No cleared code came back",
@@ -48,6 +48,7 @@ export const fixCheck = {
 		remaining: "Still there",
 		unchecked: "Not known",
 		permanentOnly: "Permanent",
+		erased: "Erased",
 		gone: "Gone",
 	},
 	comparison: {
@@ -61,7 +62,7 @@ export const fixCheck = {
 		},
 		permanentOnly: {
 			title: "Awaiting the car's retest",
-			message: "Only permanent codes are left. The car erases them once its own tests pass.",
+			message: "Only permanent codes are left. The car erases them once its own checks pass.",
 		},
 		gone: {
 			title: "No longer reported",

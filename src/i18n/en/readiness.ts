@@ -1,7 +1,7 @@
 export const readiness = {
 	title: "Readiness",
 	notScanned: {
-		summary: "Not checked yet",
+		summary: "Not read yet",
 		title: "Would it pass its emissions test?",
 		message: "The car checks its own emissions parts as you drive. A scan shows which checks have finished.",
 	},
@@ -31,7 +31,8 @@ export const readiness = {
 		electric: "An electric car has no exhaust, so it has no emissions checks to finish.",
 	},
 	advice: {
-		permanentCode: "A test station may ignore the code after 15 warm-ups and {{distance}} since it was cleared.",
+		permanentCode:
+			"A test station may ignore the code after {{warmUpCount}} warm-ups and {{distance}} since it was cleared.",
 		distanceRange: "About {{distance}} of mixed driving to go.",
 		distanceLimit: "Up to {{distance}} of mixed driving to go.",
 		typicalDistance: "After a clear, that usually takes {{distance}} of mixed driving.",
@@ -71,109 +72,93 @@ export const readiness = {
 				"{{allowance}} A permanent code fails a car from 2010 or later. Since 1 October 2025, a rule that every check must finish is being phased in.",
 		},
 		scope:
-			"This covers only the part of a test that reads the car's computer. Exhaust and visual checks are separate, and local rules may differ.",
+			"This covers only the part of a test that plugs into the car. The exhaust test and visual inspection are separate, and local rules may differ.",
 	},
 	monitor: {
 		misfire: {
 			name: "Misfire",
-			technicalName: "Misfire monitor",
 			purpose: "The car watches for a cylinder that isn't firing properly whenever the engine runs.",
 			need: "ordinary driving",
 		},
 		fuelSystem: {
 			name: "Fuel system",
-			technicalName: "Fuel system monitor",
 			purpose: "The car watches the mix of fuel and air whenever the engine is warm.",
 			need: "ordinary driving",
 		},
 		components: {
 			name: "Sensors and circuits",
-			technicalName: "Comprehensive component monitor",
 			purpose: "The car watches its sensors and wiring for readings that can't be right.",
 			need: "ordinary driving",
 		},
 		catalyst: {
 			name: "Catalytic converter",
-			technicalName: "Catalyst monitor",
 			purpose: "The car compares the exhaust before and after the converter, to see that it still cleans it.",
 			need: "a warm engine and ten minutes at {{cruiseSpeed}}",
 		},
 		heatedCatalyst: {
 			name: "Heated catalyst",
-			technicalName: "Heated catalyst monitor",
 			purpose: "The car checks that the converter's heater warms it quickly after a cold start.",
 			need: "a cold start, then a steady cruise",
 		},
 		evaporativeSystem: {
 			name: "Fuel vapour system",
-			technicalName: "EVAP monitor",
 			purpose: "The car seals the tank and its hoses, to see that no petrol vapour leaks out.",
 			need: "a cold start with the tank between ¼ and ¾ full",
 		},
 		secondaryAir: {
 			name: "Secondary air",
-			technicalName: "Secondary air monitor",
 			purpose: "The car checks the pump that blows air into the exhaust after a cold start.",
 			need: "a cold start and three minutes at idle",
 		},
 		acRefrigerant: {
 			name: "A/C refrigerant",
-			technicalName: "A/C or petrol particulate filter monitor",
 			purpose:
 				"Older cars check the air conditioning for leaks. Newer petrol cars report their particulate filter here instead.",
 			need: "mixed driving and a long, steady run",
 		},
 		oxygenSensor: {
 			name: "Oxygen sensors",
-			technicalName: "O2 sensor monitor",
 			purpose: "The car checks that the exhaust's oxygen sensors react quickly when the fuel mix changes.",
 			need: "a steady cruise with the engine warm, then coasting",
 		},
 		oxygenSensorHeater: {
 			name: "Oxygen sensor heaters",
-			technicalName: "O2 heater monitor",
 			purpose: "The car checks that each oxygen sensor heats up soon after a cold start.",
 			need: "a cold start and three minutes at idle",
 		},
 		egr: {
 			name: "Exhaust recirculation",
-			technicalName: "EGR/VVT monitor",
 			purpose: "The car checks the valve, or the valve timing, that feeds a little exhaust back into the engine.",
 			need: "coasting from {{cruiseSpeed}} down to {{coastSpeed}}",
 		},
 		nmhcCatalyst: {
 			name: "Oxidation catalyst",
-			technicalName: "NMHC catalyst monitor",
 			purpose: "The car checks that the catalyst gets hot enough while the particulate filter cleans itself.",
 			need: "a long run in which the filter cleans itself",
 		},
 		noxAftertreatment: {
 			name: "NOx treatment",
-			technicalName: "NOx/SCR monitor",
 			purpose: "The car checks that its AdBlue system or NOx trap removes enough nitrogen oxides.",
 			need: "a long, steady run with the exhaust hot",
 		},
 		boostPressure: {
-			name: "Boost pressure",
-			technicalName: "Boost pressure monitor",
+			name: "Turbo boost",
 			purpose: "The car checks that the turbo delivers the pressure that the engine asks for.",
 			need: "a few firm accelerations with the engine warm",
 		},
 		exhaustGasSensor: {
 			name: "Exhaust gas sensors",
-			technicalName: "Exhaust gas sensor monitor",
 			purpose: "The car checks that the exhaust's oxygen and NOx sensors read correctly.",
 			need: "acceleration, then coasting, with the engine warm",
 		},
 		particulateFilter: {
 			name: "Particulate filter",
-			technicalName: "PM filter monitor",
 			purpose: "The car checks that the filter traps soot and can burn it off again.",
 			need: "a long run in which the filter cleans itself",
 		},
 	},
 	guide: {
-		overline: "Drive guide · {{technicalName}}",
+		overline: "Drive guide",
 		safety: {
 			title: "Read this while parked",
 			message: "Never use your phone while driving. Keep to the law, and skip any step that isn't safe.",
@@ -186,10 +171,8 @@ export const readiness = {
 		complete: { title: "This check has finished", message: "The car reported it complete at the latest scan." },
 		conditions: "Before you set off",
 		steps: "How to drive",
-		checkCar: "Check the car",
-		checkAgain: "Check again",
-		checkHint: "Check with the ignition on and the engine off.",
-		checkedAt: "Last checked: {{time}}",
+		scanHint: "Scan with the ignition on and the engine off.",
+		scannedAt: "Latest scan: {{time}}",
 		generalAdvice:
 			"This is a typical pattern, and it can take several trips. Your handbook may give the exact one. Don't clear codes or disconnect the battery: either resets every check.",
 		hybridAdvice: "A hybrid runs its checks only while the engine is on, so it can take longer.",

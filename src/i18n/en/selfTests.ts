@@ -1,10 +1,8 @@
 export const selfTests = {
 	title: "Self-tests",
 	notRead: "Not read yet",
-	read: "Read self-tests",
-	readAgain: "Read again",
 	scanForCodes: "Scan for codes",
-	checkReadiness: "Check readiness",
+	seeReadiness: "See readiness",
 	intro: {
 		title: "Catch a fault early",
 		message:
@@ -18,54 +16,54 @@ export const selfTests = {
 		unread: "Not read",
 	},
 	footnote: "The car keeps each result until it runs that test again. Clearing codes resets them.",
-	comparedWith: "Changes are since the reading of {{date}}.",
-	module: "Module {{address}}",
+	comparedWith: "Changes are since the scan of {{date}}.",
+	controlUnit: "Control unit {{address}}",
 	verdict: {
 		failed: {
-			label: "{{count}} failed",
+			summary: "{{count}} failed",
 			title_one: "1 test failed",
 			title_other: "{{count}} tests failed",
 			message: "{{systems}}: outside the car's own limits. A code scan helps to tell how serious that is.",
 		},
 		partial: {
-			label: "Not fully read",
+			summary: "Not fully read",
 			title: "Not fully read",
-			message: "Some results didn't arrive, so a failed test could be missing. Read them again to be sure.",
+			message: "Some results didn't arrive, so a failed test could be missing. Scan again to be sure.",
 		},
 		nearLimit: {
-			label: "{{count}} close to limit",
+			summary: "{{count}} close to limit",
 			title_one: "1 test is close to the limit",
 			title_other: "{{count}} tests are close to the limit",
-			message: "{{systems}}: passing, but only just. A value that creeps closer with each reading points to wear.",
+			message: "{{systems}}: passing, but only just. A value that creeps closer with each scan points to wear.",
 		},
 		unratedMisfires: {
-			label: "Misfires counted",
+			summary: "Misfires counted",
 			title: "Misfires counted",
 			message: "This car gives no limit for them. A few are normal; one cylinder far above the rest is not.",
 		},
 		noResult: {
-			label: "No result yet",
+			summary: "No result yet",
 			title: "No result yet",
 			message:
-				"No test has passed or failed yet, as happens after codes are cleared. Drive for a few days, then read again.",
+				"No test has passed or failed yet, as happens after codes are cleared. Drive for a few days, then scan again.",
 		},
 		partlyPassed: {
-			label: "{{count}} of {{testCount}} passed",
+			summary: "{{count}} of {{testCount}} passed",
 			title: "{{count}} of {{testCount}} tests passed",
 			message: "Nothing has failed. The rest have not run yet, or have no limit to judge them by.",
 		},
 		passed: {
-			label: "Passed",
+			summary: "Passed",
 			title: "Every test passed",
 			message: "Each result is within the car's own limits.",
 		},
 		unsupported: {
-			label: "Not available",
+			summary: "Not available",
 			title: "This car shares no results",
 			message: "It answered, but listed no self-test results. Readiness still shows which of its checks have finished.",
 		},
 		unsupportedProtocol: {
-			label: "Not available",
+			summary: "Not available",
 			title: "Not available on this car",
 			message:
 				"These results need the CAN connection of most cars from 2008. Older cars report them in each maker's own format. Readiness still shows which checks have finished.",
@@ -110,7 +108,7 @@ export const selfTests = {
 			name: "Variable valve timing",
 			explanation: "The car checks that the camshafts move where it asks, and quickly enough.",
 		},
-		fuelVapor: {
+		evaporativeSystem: {
 			name: "Fuel vapour system",
 			explanation: "It keeps petrol fumes in. The car checks it for leaks, from a loose fuel cap down to a pinhole.",
 		},
@@ -130,7 +128,7 @@ export const selfTests = {
 			name: "Turbo boost",
 			explanation: "The car checks that the turbocharger gives the pressure it asks for.",
 		},
-		noxTreatment: {
+		noxAftertreatment: {
 			name: "NOx treatment",
 			explanation: "It removes nitrogen oxides from the exhaust. The car checks how much gets through.",
 		},

@@ -1,8 +1,7 @@
 export const usedCar = {
 	title: "Used-car check",
 	tile: { title: "Used car", notChecked: "Before you buy" },
-	checkCar: "Check this car",
-	checkAgain: "Check again",
+	scanCar: "Scan this car",
 	intro: {
 		subtitle: "A warning light can be switched off in seconds. This looks for the traces left behind.",
 		savedTo: "Results are saved to",
@@ -10,17 +9,17 @@ export const usedCar = {
 			title: "Viewing a different car?",
 			message: "Add it first. Each car needs its own Garage entry.",
 		},
-		latestScan: "Use the last scan instead",
+		latestScan: "Use the latest scan instead",
 		looksFor: "What it looks for",
 		recentClear: {
 			title: "A recent clear",
-			message: "Distance, warm-ups and unfinished checks since codes were last cleared.",
+			message: "Distance, warm-ups and incomplete checks since codes were last cleared.",
 		},
 		hiddenCodes: { title: "Codes with no light", message: "Pending codes, and permanent ones that no tool can erase." },
 		warningLight: { title: "Driving with the light on", message: "How far the car went with a known fault." },
 		instructions:
-			"Ask the seller before you plug in. The check only reads, and changes nothing on the car. Run it with the ignition on, and again after the test drive.",
-		electric: "These are an engine's records, so the check says little about an electric car.",
+			"Ask the seller before you plug in. The scan only reads, and changes nothing on the car. Run it with the ignition on, and again after the test drive.",
+		electric: "These are an engine's records, so they say little about an electric car.",
 	},
 	verdict: {
 		fault: {
@@ -45,8 +44,8 @@ export const usedCar = {
 			message: "The car still holds a trace of a fault that turned the warning light on.",
 		},
 		incompleteMonitors: {
-			summary: "Checks unfinished",
-			title: "Checks unfinished",
+			summary: "Checks incomplete",
+			title: "Checks incomplete",
 			message: "The car hasn't tested all of its emissions parts, so a fault in them wouldn't show yet.",
 		},
 		inconclusive: {
@@ -76,18 +75,18 @@ export const usedCar = {
 		"This reads the engine and emissions records only. It says nothing about mileage, accident damage, rust or wear, and is no substitute for an inspection.",
 	fixNow: { title: "Don't test-drive it", message: "It has a fault rated Fix Now, which a garage should see first." },
 	monitorCount: "{{completeCount}} of {{supportedCount}}",
-	topic: {
+	finding: {
 		warningLight: {
-			name: "Warning light",
+			label: "Warning light",
 			meaning: "The car has it switched on. If the dashboard doesn't show it, ask why.",
 		},
-		storedCodes: { name: "Stored codes", meaning: "Faults that the car has confirmed." },
-		pendingCodes: { name: "Pending codes", meaning: "Seen once. The light may come on if it happens again." },
-		permanentCodes: { name: "Permanent codes", meaning: "These survive a clear until the car's own check passes." },
-		distanceSinceClear: { name: "Distance since cleared", meaning: "A fault can take {{distance}} or so to return." },
-		warmUpsSinceClear: { name: "Warm-ups since cleared", meaning: "Each trip from cold counts as one." },
-		monitors: { name: "Checks finished", meaning: "A fault can hide until its check has run." },
-		distanceWithLightOn: { name: "Driven with the light on", meaning: "Counted since the light last came on." },
+		storedCodes: { label: "Stored codes", meaning: "Faults that the car has confirmed." },
+		pendingCodes: { label: "Pending codes", meaning: "Seen once. The light may come on if it happens again." },
+		permanentCodes: { label: "Permanent codes", meaning: "These survive a clear until the car's own check passes." },
+		distanceSinceClear: { label: "Distance since cleared", meaning: "A fault can take {{distance}} or so to return." },
+		warmUpsSinceClear: { label: "Warm-ups since cleared", meaning: "Each trip from cold counts as one." },
+		monitors: { label: "Checks complete", meaning: "A fault can hide until its check has run." },
+		distanceWithLightOn: { label: "Driven with the light on", meaning: "Counted since the light last came on." },
 	},
 	concern: {
 		fault: {
@@ -103,8 +102,8 @@ export const usedCar = {
 			question: "Was the battery changed or any work done lately, and is there a receipt?",
 		},
 		incompleteMonitors: {
-			explanation: "Short trips or cold weather can leave a check unfinished for weeks.",
-			question: "Can I check it again after a longer test drive?",
+			explanation: "Short trips or cold weather can leave a check incomplete for weeks.",
+			question: "Can I scan it again after a longer test drive?",
 		},
 	},
 } as const;

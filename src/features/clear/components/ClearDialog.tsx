@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { type ClearChecks, isClearPermitted } from "@/domain/clear/clearConditions";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { isAwaitingRetest, rateCodes } from "@/domain/codes/ratedCode";
+import { formatTypicalDistance } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
@@ -33,14 +34,14 @@ export function ClearDialog({
 	onCancel,
 }: ClearDialogProps): ReactNode {
 	const { catalog } = useAppContext();
-	const { distanceUnit } = useSettings();
+	const settings = useSettings();
 	const codes = rateCodes(scan.reading, catalog, vehicle).filter((ratedCode) => !isAwaitingRetest(ratedCode));
 	return (
 		<Dialog
 			icon={Eraser}
 			tone="warning"
 			title={t("clear.dialog.title")}
-			message={t("clear.dialog.message", { distance: t(`clear.dialog.distance.${distanceUnit}`) })}
+			message={t("clear.dialog.message", { distance: formatTypicalDistance(settings) })}
 			actions={
 				<>
 					<Button

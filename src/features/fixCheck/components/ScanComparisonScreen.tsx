@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { CodeActions } from "@/components/fixCheck/CodeActions";
 import { CodeChangeList } from "@/components/fixCheck/CodeChangeList";
 import { COMPARISON_APPEARANCE } from "@/components/fixCheck/fixCheckAppearance";
+import { useRecordOverline } from "@/components/history/useRecordOverline";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
 import { IconTile } from "@/components/ui/Icon";
@@ -10,10 +11,9 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { compareWithPreviousScan } from "@/domain/fixCheck/scanComparison";
-import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import { useScansToCompare } from "@/stores/fixCheckHooks";
 import { OpenFaultBanner } from "./OpenFaultBanner";
 
@@ -22,14 +22,12 @@ export function ScanComparisonScreen({ vehicle }: { vehicle: Vehicle }): ReactNo
 	const currentDate = useCurrentDate();
 	const scans = useScansToCompare(vehicle.id);
 	const [latestScan = null] = scans;
+	const overline = useRecordOverline(vehicle, latestScan);
 	const comparison = compareWithPreviousScan(scans);
 	const verdict = comparison?.verdict ?? "notScanned";
 	return (
 		<Screen
-			overline={joinSummary([
-				getVehicleName(vehicle),
-				latestScan && formatRelativeDateTime(latestScan.startedAt, currentDate),
-			])}
+			overline={overline}
 			title={t("fixCheck.comparisonTitle")}
 			footer={<CodeActions vehicleId={vehicle.id} currentScan={latestScan} />}
 		>

@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { Banner } from "@/components/ui/Banner";
 import { describeHeadline } from "@/domain/codes/diagnosisText";
-import { getMonitorResults } from "@/domain/readiness/monitorResults";
 import type { MonitorName } from "@/domain/readiness/monitorStatus";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useReadiness } from "@/stores/useReadiness";
 
 interface DriveAdviceBannerProps {
 	vehicle: Vehicle;
@@ -21,6 +21,7 @@ interface DriveAdviceBannerProps {
 export function DriveAdviceBanner({ vehicle, monitor, isChecking }: DriveAdviceBannerProps): ReactNode {
 	const navigation = useNavigation();
 	const diagnosis = useDiagnosis(vehicle);
+	const readiness = useReadiness(vehicle);
 	if (!diagnosis) return null;
 
 	const { kind } = diagnosis.headline;
@@ -38,8 +39,7 @@ export function DriveAdviceBanner({ vehicle, monitor, isChecking }: DriveAdviceB
 		);
 	}
 
-	const isMonitorComplete = getMonitorResults(diagnosis.scan.reading.emissionsStatus)?.complete.includes(monitor);
-	if (!isMonitorComplete) return null;
+	if (!readiness?.monitors?.complete.includes(monitor)) return null;
 	return (
 		<Banner
 			tone="success"

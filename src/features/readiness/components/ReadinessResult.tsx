@@ -2,26 +2,23 @@ import { useNavigation } from "@react-navigation/native";
 import Engine from "lucide-react-native/icons/engine";
 import Scale from "lucide-react-native/icons/scale";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
+import { useRecordOverline } from "@/components/history/useRecordOverline";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
+import { TextExportButton } from "@/components/sharing/TextExportButton";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { ItemRow } from "@/components/ui/ItemRow";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
-import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { listDistinctCodes } from "@/domain/codes/ratedCode";
 import type { Readiness } from "@/domain/readiness/readiness";
 import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
 import { describeReadiness } from "@/domain/readiness/readinessText";
-import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import { useSettings } from "@/stores/hooks";
 import { MonitorList } from "./MonitorList";
 import { VerdictCard } from "./VerdictCard";
@@ -36,8 +33,8 @@ interface ReadinessResultProps {
 export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: ReadinessResultProps): ReactNode {
 	const navigation = useNavigation();
 	const settings = useSettings();
-	const currentDate = useCurrentDate();
 	const { scan } = readiness;
+	const overline = useRecordOverline(vehicle, scan);
 	const text = describeReadiness(readiness, settings);
 	const codes = listDistinctCodes(scan.reading);
 
@@ -45,16 +42,10 @@ export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: R
 		<Screen
 			// Each scan remounts the scroll view at the top, where its verdict is.
 			key={scan.id}
-			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(scan.startedAt, currentDate)])}
+			overline={overline}
 			title={t("readiness.title")}
 			headerCenter={<AdapterStatusButton />}
-			headerRight={
-				<RoundButton
-					icon={Share}
-					label={t("common.exportText")}
-					onPress={() => navigation.navigate("TextExport", buildReadinessDocument(readiness, vehicle, settings))}
-				/>
-			}
+			headerRight={<TextExportButton buildDocument={() => buildReadinessDocument(readiness, vehicle, settings)} />}
 			footer={<Button icon={ScanLine} label={t("codes.scanAgain")} onPress={onRescan} />}
 		>
 			<VerdictCard readiness={readiness} text={text} />

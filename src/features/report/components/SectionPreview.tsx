@@ -6,11 +6,8 @@ import { Footnote, Section } from "@/components/ui/Section";
 import { ValueRow } from "@/components/ui/ValueRow";
 import type { ReportRow, ReportSection } from "@/domain/reports/reportSections";
 
-export function SectionPreview({
-	section: { heading, notes, rows, isCompact },
-}: {
-	section: ReportSection;
-}): ReactNode {
+export function SectionPreview({ section }: { section: ReportSection }): ReactNode {
+	const { heading, notes, rows, isCompact } = section;
 	return (
 		<Section label={heading}>
 			{notes.length > 0 && <Footnote>{notes.join("\n")}</Footnote>}
@@ -26,7 +23,8 @@ export function SectionPreview({
 }
 
 function DetailedRow({ label, value, urgency, details = [] }: ReportRow): ReactNode {
-	if (urgency)
+	if (urgency) {
 		return <ItemRow title={label} subtitle={details.join("\n")} trailing={<UrgencyBadge urgency={urgency} />} />;
+	}
 	return <ItemRow title={label} subtitle={[value, ...details].join("\n")} />;
 }

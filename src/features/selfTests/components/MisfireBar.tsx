@@ -4,7 +4,8 @@ import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance"
 import { Column, Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { getCylinderNumber, getMonitorName } from "@/domain/selfTests/monitors";
+import { getCylinderNumber } from "@/domain/selfTests/monitors";
+import { getMonitorName } from "@/domain/selfTests/monitorText";
 import type { RatedTest } from "@/domain/selfTests/ratedTest";
 import { describeTest, formatTestLine } from "@/domain/selfTests/testText";
 import { t } from "@/i18n";

@@ -18,10 +18,10 @@ const MAX_BARS_PER_ROW = { narrow: 4, regular: 6 };
 
 interface MisfireCardProps {
 	misfires: EcuMisfires;
-	hasSeveralEcus: boolean;
+	hasMultipleEcus: boolean;
 }
 
-export function MisfireCard({ misfires: { address, cylinders }, hasSeveralEcus }: MisfireCardProps): ReactNode {
+export function MisfireCard({ misfires: { address, cylinders }, hasMultipleEcus }: MisfireCardProps): ReactNode {
 	const isNarrow = useIsNarrowLayout();
 	const [selectedPeriod, setSelectedPeriod] = useState<MisfirePeriod | null>(null);
 	const period = selectedPeriod ?? getWorstPeriod(cylinders);
@@ -35,7 +35,7 @@ export function MisfireCard({ misfires: { address, cylinders }, hasSeveralEcus }
 		<Card isRaised style={styles.card}>
 			<Row wrap gap={4} justify="space-between">
 				<Text role="heading" variant="subheading">
-					{joinSummary([t("selfTests.misfires.title"), hasSeveralEcus && t("selfTests.module", { address })])}
+					{joinSummary([t("selfTests.misfires.title"), hasMultipleEcus && t("selfTests.controlUnit", { address })])}
 				</Text>
 				{limits.length > 0 && <LimitLegend />}
 			</Row>

@@ -4,22 +4,22 @@ import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
 import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance";
 import { Banner } from "@/components/ui/Banner";
 import { Footnote, Section } from "@/components/ui/Section";
-import { filterByOutcome, type SelfTestAssessment } from "@/domain/selfTests/assessment";
-import { describeComparison, describeMonitor, describeSelfTestVerdict } from "@/domain/selfTests/assessmentText";
+import { filterByOutcome, type SelfTestEvaluation } from "@/domain/selfTests/evaluation";
+import { describeComparison, describeMonitor, describeSelfTestVerdict } from "@/domain/selfTests/evaluationText";
 import { isCylinderMisfireCount, listMisfires } from "@/domain/selfTests/misfires";
 import { t } from "@/i18n";
 import { MisfireCard } from "./MisfireCard";
 import { SystemList } from "./SystemList";
 import { TestRows } from "./TestRows";
 
-export function SelfTestResults({ assessment }: { assessment: SelfTestAssessment }): ReactNode {
+export function SelfTestResults({ evaluation }: { evaluation: SelfTestEvaluation }): ReactNode {
 	const navigation = useNavigation();
-	const { scan, verdict, tests, systems, hasSeveralEcus } = assessment;
+	const { scan, verdict, tests, systems, hasMultipleEcus } = evaluation;
 	const { title, message } = describeSelfTestVerdict(verdict);
-	const comparison = describeComparison(assessment);
-	const misfiresOfEcus = listMisfires(assessment);
-	const misfireCards = misfiresOfEcus.map((misfires) => (
-		<MisfireCard key={misfires.address} misfires={misfires} hasSeveralEcus={misfiresOfEcus.length > 1} />
+	const comparison = describeComparison(evaluation);
+	const ecuMisfires = listMisfires(evaluation);
+	const misfireCards = ecuMisfires.map((misfires) => (
+		<MisfireCard key={misfires.address} misfires={misfires} hasMultipleEcus={ecuMisfires.length > 1} />
 	));
 	const isVerdictAboutMisfires = verdict.matchingTests.some(isCylinderMisfireCount);
 	const unchartedTests = tests.filter((test) => !isCylinderMisfireCount(test));
@@ -51,11 +51,11 @@ export function SelfTestResults({ assessment }: { assessment: SelfTestAssessment
 			{isVerdictAboutMisfires && misfireCards}
 			{flaggedTests.length > 0 && (
 				<Section label={t("selfTests.section.attention")}>
-					<TestRows tests={flaggedTests} getSubtitle={(test) => describeMonitor(test, hasSeveralEcus)} />
+					<TestRows tests={flaggedTests} getSubtitle={(test) => describeMonitor(test, hasMultipleEcus)} />
 				</Section>
 			)}
 			{!isVerdictAboutMisfires && misfireCards}
-			{systems.length > 0 && <SystemList assessment={assessment} />}
+			{systems.length > 0 && <SystemList evaluation={evaluation} />}
 			{comparison !== null && <Footnote>{comparison}</Footnote>}
 			<Footnote>{t("selfTests.footnote")}</Footnote>
 		</>

@@ -5,17 +5,22 @@ import { ItemRow } from "@/components/ui/ItemRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
-import type { SelfTestAssessment, SystemAssessment } from "@/domain/selfTests/assessment";
-import { describeSelfTestVerdict, groupByMonitor } from "@/domain/selfTests/assessmentText";
-import { getMonitorName, getSystemName, type TestSystem } from "@/domain/selfTests/monitors";
+import type { SelfTestEvaluation, SystemEvaluation } from "@/domain/selfTests/evaluation";
+import { describeSelfTestVerdict, groupByMonitor } from "@/domain/selfTests/evaluationText";
+import type { TestSystem } from "@/domain/selfTests/monitors";
+import { getMonitorName, getSystemName } from "@/domain/selfTests/monitorText";
 import { t } from "@/i18n";
 import { TONE_COLORS } from "@/theme/tokens";
 import { TestRows } from "./TestRows";
 
 /** One row for each tested system, which opens its tests in a sheet. */
-export function SystemList({ assessment: { systems, hasSeveralEcus } }: { assessment: SelfTestAssessment }): ReactNode {
+export function SystemList({
+	evaluation: { systems, hasMultipleEcus },
+}: {
+	evaluation: SelfTestEvaluation;
+}): ReactNode {
 	const [openSystem, setOpenSystem] = useState<TestSystem | null>(null);
-	const openAssessment = systems.find(({ system }) => system === openSystem);
+	const openEvaluation = systems.find(({ system }) => system === openSystem);
 
 	return (
 		<Section label={t("selfTests.section.systems")}>
@@ -27,30 +32,34 @@ export function SystemList({ assessment: { systems, hasSeveralEcus } }: { assess
 							key={system}
 							leading={<Icon icon={icon} color={TONE_COLORS[tone].foreground} size={22} />}
 							title={getSystemName(system)}
-							subtitle={describeSelfTestVerdict(verdict).label}
+							subtitle={describeSelfTestVerdict(verdict).summary}
 							onPress={() => setOpenSystem(system)}
 						/>
 					);
 				})}
 			</RowGroup>
-			{openAssessment && (
-				<SystemSheet assessment={openAssessment} hasSeveralEcus={hasSeveralEcus} onClose={() => setOpenSystem(null)} />
+			{openEvaluation && (
+				<SystemSheet
+					evaluation={openEvaluation}
+					hasMultipleEcus={hasMultipleEcus}
+					onClose={() => setOpenSystem(null)}
+				/>
 			)}
 		</Section>
 	);
 }
 
 interface SystemSheetProps {
-	assessment: SystemAssessment;
-	hasSeveralEcus: boolean;
+	evaluation: SystemEvaluation;
+	hasMultipleEcus: boolean;
 	onClose(): void;
 }
 
-function SystemSheet({ assessment, hasSeveralEcus, onClose }: SystemSheetProps): ReactNode {
-	const { system, tests, unreadMonitorIds } = assessment;
+function SystemSheet({ evaluation, hasMultipleEcus, onClose }: SystemSheetProps): ReactNode {
+	const { system, tests, unreadMonitorIds } = evaluation;
 	return (
 		<Sheet title={getSystemName(system)} message={t(`selfTests.system.${system}.explanation`)} onClose={onClose}>
-			{groupByMonitor(tests, hasSeveralEcus).map((group) => (
+			{groupByMonitor(tests, hasMultipleEcus).map((group) => (
 				<Section key={group.title} label={group.title}>
 					<TestRows tests={group.tests} />
 				</Section>

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,10 +16,10 @@ export function FlaggedFindings({ findings }: { findings: FindingText[] }): Reac
 	return (
 		<Section label={t("usedCar.section.flagged")}>
 			<RowGroup>
-				{findings.map(({ name, value, meaning }) => (
-					<Column key={name} accessible aria-label={`${name}, ${value}, ${meaning}`} gap={1} style={styles.row}>
+				{findings.map(({ label, value, meaning }) => (
+					<Column key={label} accessible aria-label={`${label}, ${value}, ${meaning}`} gap={1} style={styles.row}>
 						<Row wrap gap={4} justify="space-between">
-							<Text variant="row">{name}</Text>
+							<Text variant="row">{label}</Text>
 							<Text variant="mono" color="warning">
 								{value}
 							</Text>
@@ -40,9 +39,9 @@ export function UnreportedFindings({ findings }: { findings: FindingText[] }): R
 	return (
 		<Section label={t("usedCar.section.notReported")}>
 			<RowGroup>
-				{findings.map(({ name, value }) => (
-					<View key={name} accessible aria-label={`${name}, ${value}`}>
-						<ItemRow leading={<Icon icon={CircleQuestionMark} color="unknown" />} title={name} />
+				{findings.map(({ label, value }) => (
+					<View key={label} accessible aria-label={`${label}, ${value}`}>
+						<ItemRow leading={<Icon icon={CircleQuestionMark} color="unknown" />} title={label} />
 					</View>
 				))}
 			</RowGroup>
@@ -57,32 +56,8 @@ export function NormalFindings({ findings }: { findings: FindingText[] }): React
 	return (
 		<Section label={t("usedCar.section.normal")}>
 			<RowGroup>
-				{findings.map(({ name, value }) => (
-					<ValueRow key={name} label={name} value={value} />
-				))}
-			</RowGroup>
-		</Section>
-	);
-}
-
-export function SentenceSection({
-	label,
-	icon,
-	sentences,
-}: {
-	label: string;
-	icon: LucideIcon;
-	sentences: string[];
-}): ReactNode {
-	if (sentences.length === 0) return null;
-	return (
-		<Section label={label}>
-			<RowGroup>
-				{sentences.map((sentence) => (
-					<Row key={sentence} style={styles.row}>
-						<Icon icon={icon} color="primary" />
-						<Text>{sentence}</Text>
-					</Row>
+				{findings.map(({ label, value }) => (
+					<ValueRow key={label} label={label} value={value} />
 				))}
 			</RowGroup>
 		</Section>

@@ -49,7 +49,7 @@ export function UsedCarIntro({ initialVehicle }: { initialVehicle: Vehicle }): R
 			footer={
 				<Button
 					icon={ScanLine}
-					label={t("usedCar.checkCar")}
+					label={t("usedCar.scanCar")}
 					onPress={() => navigation.navigate("Scan", { vehicleId: vehicle.id, type: "usedCar" })}
 				/>
 			}

@@ -2,37 +2,35 @@ import { useNavigation } from "@react-navigation/native";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { AdapterStatusButton } from "@/components/adapter/AdapterStatus";
 import { CodeRow } from "@/components/codes/CodeRow";
 import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
-import { USED_CAR_APPEARANCE } from "@/components/readiness/usedCarAppearance";
+import { useRecordOverline } from "@/components/history/useRecordOverline";
 import { InterruptedScanBanner } from "@/components/scan/InterruptedScanBanner";
+import { TextExportButton } from "@/components/sharing/TextExportButton";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
-import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import { USED_CAR_APPEARANCE } from "@/components/usedCar/usedCarAppearance";
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { evaluateUsedCar } from "@/domain/usedCar/usedCarCheck";
 import { buildUsedCarDocument } from "@/domain/usedCar/usedCarDocument";
 import { describeUsedCar } from "@/domain/usedCar/usedCarText";
-import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
+import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { joinSummary } from "@/lib/text";
 import { useAppContext, useSettings } from "@/stores/hooks";
-import { FlaggedFindings, NormalFindings, SentenceSection, UnreportedFindings } from "./FindingSections";
+import { FlaggedFindings, NormalFindings, UnreportedFindings } from "./FindingSections";
+import { SentenceSection } from "./SentenceSection";
 
 export function UsedCarResult({ vehicle, scan }: { vehicle: Vehicle; scan: CodeScan }): ReactNode {
 	const navigation = useNavigation();
 	const { catalog } = useAppContext();
 	const settings = useSettings();
-	const currentDate = useCurrentDate();
+	const overline = useRecordOverline(vehicle, scan);
 	const { id: vehicleId } = vehicle;
 	const diagnosis = diagnoseScan(scan, catalog, vehicle);
 	const check = evaluateUsedCar(scan);
@@ -42,20 +40,14 @@ export function UsedCarResult({ vehicle, scan }: { vehicle: Vehicle; scan: CodeS
 		<Screen
 			// Each scan remounts the scroll view at the top, where its verdict is.
 			key={scan.id}
-			overline={joinSummary([getVehicleName(vehicle), formatRelativeDateTime(scan.startedAt, currentDate)])}
+			overline={overline}
 			title={t("usedCar.title")}
 			headerCenter={<AdapterStatusButton />}
-			headerRight={
-				<RoundButton
-					icon={Share}
-					label={t("common.exportText")}
-					onPress={() => navigation.navigate("TextExport", buildUsedCarDocument(diagnosis, vehicle, settings))}
-				/>
-			}
+			headerRight={<TextExportButton buildDocument={() => buildUsedCarDocument(diagnosis, vehicle, settings)} />}
 			footer={
 				<Button
 					icon={ScanLine}
-					label={t("usedCar.checkAgain")}
+					label={t("codes.scanAgain")}
 					onPress={() => navigation.navigate("Scan", { vehicleId, type: "usedCar" })}
 				/>
 			}

@@ -3,7 +3,7 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import type { ReactNode } from "react";
 import { READINESS_APPEARANCE } from "@/components/readiness/readinessAppearance";
 import { isReadinessApplicable } from "@/domain/readiness/readiness";
-import { getVerdictTitle } from "@/domain/readiness/readinessText";
+import { summarizeReadinessVerdict } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { useReadiness } from "@/stores/useReadiness";
@@ -25,7 +25,7 @@ export function ReadinessTile({ vehicle }: { vehicle: Vehicle }): ReactNode {
 			icon={ClipboardCheck}
 			tone={verdict ? READINESS_APPEARANCE[verdict.kind].tone : "neutral"}
 			title={t("readiness.title")}
-			summary={verdict ? getVerdictTitle(verdict) : summaryWithoutScan}
+			summary={verdict ? summarizeReadinessVerdict(verdict) : summaryWithoutScan}
 			onPress={openReadiness}
 		/>
 	);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import type { ReactNode } from "react";
-import { USED_CAR_APPEARANCE } from "@/components/readiness/usedCarAppearance";
+import { USED_CAR_APPEARANCE } from "@/components/usedCar/usedCarAppearance";
 import { evaluateUsedCar } from "@/domain/usedCar/usedCarCheck";
 import { summarizeUsedCarVerdict } from "@/domain/usedCar/usedCarText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";

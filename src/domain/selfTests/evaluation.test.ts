@@ -1,5 +1,5 @@
 import { buildMisfireRecords, buildSelfTestScan, buildTestRecord } from "@/test/selfTestBuilders";
-import { assessSelfTests } from "./assessment";
+import { evaluateSelfTests } from "./evaluation";
 
 const passed = buildTestRecord();
 const failed = buildTestRecord({ rawValue: 200 });
@@ -18,13 +18,13 @@ it.each([
 	["an incomplete reading has a failed test", { records: [failed], state: "incomplete" }, "failed"],
 	["the car lists no monitor", { records: [], state: "unsupported" }, "unsupported"],
 ])("gives the verdict when %s", (_, scanFields, expectedKind) => {
-	expect(assessSelfTests(buildSelfTestScan(scanFields)).verdict.kind).toBe(expectedKind);
+	expect(evaluateSelfTests(buildSelfTestScan(scanFields)).verdict.kind).toBe(expectedKind);
 });
 
 it("does not pass a system with an unread monitor", () => {
 	const scan = buildSelfTestScan({ records: [passed], state: "incomplete", unreadMonitorIds: ["02", "21"] });
 
-	const { systems } = assessSelfTests(scan);
+	const { systems } = evaluateSelfTests(scan);
 
 	expect(systems.map(({ system, verdict }) => [system, verdict.kind])).toEqual([
 		["oxygenSensors", "partial"],

@@ -1,17 +1,16 @@
 import { loadCatalog } from "@/domain/catalog/catalog";
 import { buildCodeScan, buildFreezeFrame, buildReading, buildVehicle } from "@/test/builders";
 import { buildClearRecord } from "@/test/fixCheckBuilders";
-import { buildClearDocument } from "./clearText";
-
-const METRIC = { distanceUnit: "kilometres", temperatureUnit: "celsius" };
+import { METRIC_UNITS } from "@/test/unitPreferences";
+import { buildClearDocument } from "./clearDocument";
 
 function buildText(overrides) {
-	return buildClearDocument(buildClearRecord(overrides), buildVehicle(), loadCatalog(), METRIC).text;
+	return buildClearDocument(buildClearRecord(overrides), buildVehicle(), loadCatalog(), METRIC_UNITS).text;
 }
 
 describe("buildClearDocument", () => {
 	it("lists what became of each code", () => {
-		expect(buildText()).toContain("CODES\nP0301 · Cylinder 1 misfire · Gone");
+		expect(buildText()).toContain("CODES\nP0301 · Cylinder 1 misfire · Erased");
 	});
 
 	it("reports an unverified clear as unknown", () => {

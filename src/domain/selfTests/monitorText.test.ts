@@ -1,5 +1,5 @@
 import { buildTestRecord } from "@/test/selfTestBuilders";
-import { getMonitorName, getTestName } from "./monitors";
+import { getMonitorName, getTestName } from "./monitorText";
 
 it.each([
 	["06", "Oxygen sensor 2, bank 2"],

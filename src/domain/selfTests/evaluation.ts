@@ -18,36 +18,36 @@ export interface SelfTestVerdict {
 	testCount: number;
 }
 
-export interface SystemAssessment {
+export interface SystemEvaluation {
 	system: TestSystem;
 	verdict: SelfTestVerdict;
 	tests: RatedTest[];
 	unreadMonitorIds: string[];
 }
 
-export interface SelfTestAssessment {
+export interface SelfTestEvaluation {
 	scan: SelfTestScan;
 	/** The start time of the scan that supplied the previous values. Null if no test has one. */
-	comparedWith: string | null;
+	previousScanAt: string | null;
 	verdict: SelfTestVerdict;
 	tests: RatedTest[];
-	systems: SystemAssessment[];
-	hasSeveralEcus: boolean;
+	systems: SystemEvaluation[];
+	hasMultipleEcus: boolean;
 }
 
-export function assessSelfTests(scan: SelfTestScan, previousScan: SelfTestScan | null = null): SelfTestAssessment {
+export function evaluateSelfTests(scan: SelfTestScan, previousScan: SelfTestScan | null = null): SelfTestEvaluation {
 	const { state, records, unreadMonitorIds } = scan.reading;
 	const tests = records.map((record) => rateTest(record, previousScan?.reading.records ?? []));
 	const isFullyRead = scan.status === "complete" && state === "complete";
 	const isUnsupported = state === "unsupported" || state === "unsupportedProtocol";
 	return {
 		scan,
-		comparedWith:
+		previousScanAt:
 			previousScan && tests.some(({ previousValue }) => previousValue !== null) ? previousScan.startedAt : null,
-		verdict: isUnsupported ? { kind: state, matchingTests: [], testCount: 0 } : getVerdict(tests, isFullyRead),
+		verdict: isUnsupported ? { kind: state, matchingTests: [], testCount: 0 } : selectVerdict(tests, isFullyRead),
 		tests,
-		systems: assessSystems(tests, unreadMonitorIds),
-		hasSeveralEcus: new Set(records.map(({ address }) => address)).size > 1,
+		systems: evaluateSystems(tests, unreadMonitorIds),
+		hasMultipleEcus: new Set(records.map(({ address }) => address)).size > 1,
 	};
 }
 
@@ -55,7 +55,7 @@ export function filterByOutcome(tests: RatedTest[], outcome: TestOutcome): Rated
 	return tests.filter((test) => test.outcome === outcome);
 }
 
-function getVerdict(tests: RatedTest[], isFullyRead: boolean): SelfTestVerdict {
+function selectVerdict(tests: RatedTest[], isFullyRead: boolean): SelfTestVerdict {
 	const testCount = tests.length;
 	const failedTests = filterByOutcome(tests, "failed");
 	const unratedMisfires = filterByOutcome(tests, "unrated").filter(isMisfireCount);
@@ -70,11 +70,11 @@ function getVerdict(tests: RatedTest[], isFullyRead: boolean): SelfTestVerdict {
 	return { kind: passedTests.length === testCount ? "passed" : "partlyPassed", matchingTests: passedTests, testCount };
 }
 
-function assessSystems(allTests: RatedTest[], allUnreadMonitorIds: string[]): SystemAssessment[] {
+function evaluateSystems(allTests: RatedTest[], allUnreadMonitorIds: string[]): SystemEvaluation[] {
 	const monitorIds = [...allTests.map(({ monitorId }) => monitorId), ...allUnreadMonitorIds].sort();
 	return [...new Set(monitorIds.map(getTestSystem))].map((system) => {
 		const tests = allTests.filter(({ monitorId }) => getTestSystem(monitorId) === system);
 		const unreadMonitorIds = allUnreadMonitorIds.filter((monitorId) => getTestSystem(monitorId) === system);
-		return { system, verdict: getVerdict(tests, unreadMonitorIds.length === 0), tests, unreadMonitorIds };
+		return { system, verdict: selectVerdict(tests, unreadMonitorIds.length === 0), tests, unreadMonitorIds };
 	});
 }

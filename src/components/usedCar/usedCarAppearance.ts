@@ -1,14 +1,13 @@
-import type { LucideIcon } from "lucide-react-native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import Engine from "lucide-react-native/icons/engine";
 import Eraser from "lucide-react-native/icons/eraser";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { StatusAppearance } from "@/components/ui/statusAppearance";
 import type { UsedCarVerdict } from "@/domain/usedCar/usedCarCheck";
-import type { Tone } from "@/theme/tokens";
 
-export const USED_CAR_APPEARANCE: Record<UsedCarVerdict, { tone: Tone; icon: LucideIcon }> = {
+export const USED_CAR_APPEARANCE: Record<UsedCarVerdict, StatusAppearance> = {
 	fault: { tone: "danger", icon: Engine },
 	clearedFault: { tone: "warning", icon: Eraser },
 	recentClear: { tone: "warning", icon: Eraser },
