@@ -20,6 +20,17 @@ it.each([
 });
 
 it.each([
+	[
+		"other ECUs without a VIN",
+		{
+			savedProfile: buildProfile(null),
+			connectedProfile: { ...buildProfile(null), ecus: [{ address: "10", supportedPids: [] }] },
+		},
+	],
+	[
+		"one of two saved cars without a VIN",
+		{ savedProfile: buildProfile(null), connectedProfile: buildProfile(null), otherVehicles: [buildVehicle()] },
+	],
 	["another pattern", { savedPattern: PATTERN, connectedProfile: buildProfile(OTHER_PATTERN) }],
 	["no VIN where one is saved", { savedPattern: PATTERN, connectedProfile: buildProfile(null) }],
 	["a VIN from a car that had none", { savedProfile: buildProfile(null), connectedProfile: buildProfile(PATTERN) }],

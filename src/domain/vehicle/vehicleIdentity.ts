@@ -17,8 +17,16 @@ export function isIdentityUncertain({
 	connectedProfile,
 	allVehicles,
 }: IdentityEvidence): boolean {
-	const { vinPattern, protocol } = connectedProfile;
+	const { vinPattern } = connectedProfile;
 	if (vehicle.vinPattern !== null) return vehicle.vinPattern !== vinPattern;
-	if (savedProfile) return savedProfile.vinPattern !== vinPattern || savedProfile.protocol !== protocol;
-	return vinPattern !== null && allVehicles.some((otherVehicle) => otherVehicle.vinPattern === vinPattern);
+
+	const matchesOtherVehicle = allVehicles.some((other) => other.id !== vehicle.id && other.vinPattern === vinPattern);
+	if (!savedProfile) return vinPattern !== null && matchesOtherVehicle;
+	return matchesOtherVehicle || !isSameCar(savedProfile, connectedProfile);
+}
+
+/** Cars that report no VIN are told apart by their ECUs and supported PIDs. */
+export function isSameCar(expected: VehicleProfile, actual: VehicleProfile): boolean {
+	if (expected.protocol !== actual.protocol || expected.vinPattern !== actual.vinPattern) return false;
+	return expected.vinPattern !== null || JSON.stringify(expected.ecus) === JSON.stringify(actual.ecus);
 }

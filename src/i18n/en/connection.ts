@@ -46,7 +46,12 @@ export const connection = {
 		noVin:
 			"This car didn't give its VIN, so Telltale can't be sure it's {{name}}. Nothing is saved or cleared until you choose.",
 		match: "VIN matches",
-		newVehicleHint: "None of these? Close this and add the car in your Garage first.",
+		addVehicle: "Add it as a new vehicle",
+		mismatch: {
+			title: "Is this really {{name}}?",
+			message: "Its saved VIN pattern will be replaced, and this car's results will join its history.",
+			confirm: "Replace the VIN",
+		},
 	},
 	failure: {
 		bluetoothPermissionDenied: {
