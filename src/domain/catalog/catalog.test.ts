@@ -38,9 +38,12 @@ describe("findCode", () => {
 		});
 	});
 
-	it.each(["P0093", "P0217", "P0522", "P0524", "P055F", "P0AA6", "P240E"])("marks %s as safety-critical", (code) => {
-		expect(catalog.findCode(code, {})?.isSafetyCritical).toBe(true);
-	});
+	it.each(["P0093", "P0217", "P0522", "P0524", "P055F", "P0A7E", "P0AA6", "P240E"])(
+		"marks %s as safety-critical",
+		(code) => {
+			expect(catalog.findCode(code, {})?.isSafetyCritical).toBe(true);
+		},
+	);
 });
 
 describe("composed entries", () => {

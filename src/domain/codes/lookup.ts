@@ -1,5 +1,5 @@
 import type { Catalog, VehicleCriteria } from "@/domain/catalog/codeInfo";
-import { parseCodeInput } from "@/domain/catalog/codeInput";
+import { extractCodes } from "@/domain/catalog/codeInput";
 import { t } from "@/i18n";
 import type { Urgency } from "./urgency";
 
@@ -14,12 +14,19 @@ const COMMON_CODES = ["P0420", "P0171", "P0300", "P0442", "P0401", "P0128", "P04
 
 /** Searches the catalogue. A well-formed code that it lacks is returned as unrated, rather than as no result. */
 export function lookUpCodes(query: string, catalog: Catalog, vehicle: VehicleCriteria): LookupResult[] {
-	const results = catalog.searchCodes(query, vehicle);
-	const code = parseCodeInput(query);
-	if (results.length > 0 || code === null) return results;
-	return [{ code, title: t("urgency.unratedCodeTitle"), urgency: "unrated", definingMake: null }];
+	const codes = extractCodes(query);
+	return codes.length > 0
+		? codes.map((code) => lookUpCode(code, catalog, vehicle))
+		: catalog.searchCodes(query, vehicle);
+}
+
+function lookUpCode(code: string, catalog: Catalog, vehicle: VehicleCriteria): LookupResult {
+	const [result] = catalog.searchCodes(code, vehicle);
+	return result?.code === code
+		? result
+		: { code, title: t("urgency.unratedCodeTitle"), urgency: "unrated", definingMake: null };
 }
 
 export function listCommonCodes(catalog: Catalog, vehicle: VehicleCriteria): LookupResult[] {
-	return COMMON_CODES.flatMap((code) => lookUpCodes(code, catalog, vehicle));
+	return COMMON_CODES.map((code) => lookUpCode(code, catalog, vehicle));
 }

@@ -10,11 +10,16 @@ import { ListScreen } from "@/components/ui/ListScreen";
 import { RowGroupItem } from "@/components/ui/RowGroup";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Section, SectionLabel } from "@/components/ui/Section";
+import { MAX_RESULT_COUNT } from "@/domain/catalog/search";
 import { listCommonCodes, lookUpCodes } from "@/domain/codes/lookup";
 import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
 import { useAppContext, useVehicle, useVehicles } from "@/stores/hooks";
+
+function describeResultCount(count: number): string {
+	return count === MAX_RESULT_COUNT ? t("lookup.bestResults", { count }) : t("lookup.resultCount", { count });
+}
 
 export function LookupScreen(): ReactNode {
 	const navigation = useNavigation();
@@ -75,9 +80,7 @@ export function LookupScreen(): ReactNode {
 				</Section>
 			)}
 			{results.length > 0 && (
-				<SectionLabel>
-					{query === "" ? t("lookup.commonCodes") : t("lookup.resultCount", { count: results.length })}
-				</SectionLabel>
+				<SectionLabel>{query === "" ? t("lookup.commonCodes") : describeResultCount(results.length)}</SectionLabel>
 			)}
 		</ListScreen>
 	);

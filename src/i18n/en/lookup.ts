@@ -5,8 +5,9 @@ export const lookup = {
 	suggestionsLabel: "Try searching for",
 	suggestions: ["misfire", "fuel cap", "oxygen sensor", "overheating", "turbo", "AdBlue"],
 	commonCodes: "Common codes",
+	bestResults: "Best {{count}} results",
 	resultCount_one: "1 result",
-	resultCount_other: "{{count, number}} results",
+	resultCount_other: "{{count}} results",
 	noResults: {
 		title: "Nothing found",
 		message:
