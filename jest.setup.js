@@ -9,7 +9,17 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+// The library's mock renders a modal in place, where the real one renders it above the screens.
+jest.mock("@gorhom/bottom-sheet", () => {
+	const { createElement, useId } = require("react");
+	const { Portal } = require("@rn-primitives/portal");
+	return {
+		__esModule: true,
+		...require("@gorhom/bottom-sheet/mock"),
+		BottomSheetModal: ({ children }) => createElement(Portal, { name: useId() }, children),
+	};
+});
+
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 

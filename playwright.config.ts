@@ -19,6 +19,13 @@ const screenshotProjects = (["light", "dark"] as const).flatMap((colorScheme) =>
 	})),
 );
 
+const largeTextProject = {
+	name: "screenshots-large-text",
+	testDir: "e2e/screenshots",
+	// A browser reports no font scale, so the width is what selects the single-column layouts that large text gets.
+	use: { viewport: { width: 348, height: 760 }, deviceScaleFactor: 2, textScale: 2 },
+};
+
 export default defineConfig({
 	// The first test waits for Metro's first bundle.
 	timeout: 300_000,
@@ -31,7 +38,7 @@ export default defineConfig({
 		// Without a GPU, software compositing is much faster than emulating one. WebGL still works.
 		launchOptions: { executablePath: findChromium(), args: ["--disable-gpu-compositing"] },
 	},
-	projects: [{ name: "flows", testDir: "e2e/flows" }, ...screenshotProjects],
+	projects: [{ name: "flows", testDir: "e2e/flows" }, ...screenshotProjects, largeTextProject],
 	webServer: {
 		command: "npm run dev -- --localhost",
 		url: `${BASE_URL}/status`,

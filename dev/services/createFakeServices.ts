@@ -55,6 +55,8 @@ export function createFakeServices({
 			keyValueStore: fakeStorage.keyValueStore,
 			locale,
 			createId: createRandomUuid,
+			// The fakes show no system views.
+			setNativeTheme: () => {},
 			openSystemSettings: async () => {
 				settingsOpenCount += 1;
 				settingsOpened.emit();

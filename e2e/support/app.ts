@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { seedStorage } from "../../src/test/seedStorage";
+import { findLayoutProblems, measureScrollOverflow, scaleText } from "./pageScripts";
 
 const SAFE_AREA_INSETS = { regular: { top: 47, bottom: 34 }, small: { top: 24, bottom: 0 } };
 const LAUNCH_TIMEOUT_MS = 240_000;
@@ -39,9 +40,11 @@ function createAppDriver(page, projectName) {
 		openTab: (name) => page.getByRole("tab", { name }).click(),
 		enterText: (label, text) => page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text),
 
+		/** Also checks the screen with `findLayoutProblems`. */
 		async saveScreenshot(name) {
 			await page.waitForTimeout(ANIMATION_DURATION_MS);
 			await page.screenshot({ path: getScreenshotPath(name) });
+			expect.soft(await page.evaluate(findLayoutProblems), name).toEqual([]);
 		},
 
 		/** Stretches the phone until nothing scrolls. */
@@ -55,16 +58,10 @@ function createAppDriver(page, projectName) {
 	};
 }
 
-function measureScrollOverflow() {
-	const scrollers = [...document.querySelectorAll("div")].filter(
-		(element) => getComputedStyle(element).overflowY === "auto" && !element.closest("[aria-hidden=true]"),
-	);
-	return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
-}
-
 /** Playwright's `test` with an `app` driver. A warning or error in the browser console fails the test. */
 export const test = baseTest.extend({
-	app: async ({ page }, use, testInfo) => {
+	textScale: [1, { option: true }],
+	app: async ({ page, textScale }, use, testInfo) => {
 		const consoleProblems = [];
 		page.on("pageerror", (error) => consoleProblems.push(error.message));
 		page.on("console", (message) => {
@@ -78,6 +75,7 @@ export const test = baseTest.extend({
 		const devTools = await page.context().newCDPSession(page);
 		const insets = SAFE_AREA_INSETS[page.viewportSize().width < 360 ? "small" : "regular"];
 		await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+		if (textScale !== 1) await page.addInitScript(scaleText, textScale);
 
 		await use(createAppDriver(page, testInfo.project.name));
 		expect(consoleProblems).toEqual([]);

@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from "@react-navigation/native";
-import { PortalHost } from "@rn-primitives/portal";
 import type { ReactNode } from "react";
 import { ConnectionPrompts } from "@/components/adapter/ConnectionPrompts";
+import { OverlayHost } from "@/components/ui/OverlayHost";
 import type { Theme } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 import { StackNavigator } from "./StackNavigator";
@@ -26,11 +25,10 @@ function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme 
 export function NavigationRoot(): ReactNode {
 	return (
 		<NavigationContainer theme={createNavigationTheme(useTheme())} documentTitle={{ enabled: false }}>
-			<BottomSheetModalProvider>
+			<OverlayHost>
 				<StackNavigator />
 				<ConnectionPrompts />
-			</BottomSheetModalProvider>
-			<PortalHost />
+			</OverlayHost>
 		</NavigationContainer>
 	);
 }

@@ -1,7 +1,7 @@
 import { HybridAutoPlay, ListTemplate } from "@iternio/react-native-auto-play";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
-import { AppState, Linking, Platform } from "react-native";
+import { Appearance, AppState, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
 import { createMMKV } from "react-native-mmkv";
 import { requestMultiple } from "react-native-permissions";
@@ -11,6 +11,7 @@ import { createCarDisplay } from "./carDisplay/createCarDisplay";
 import { createPaidAppEntitlement } from "./entitlement/paidAppEntitlement";
 import { createNativeFileService } from "./files/nativeFileService";
 import type { Services } from "./services";
+import { openSystemSettings } from "./systemSettings";
 
 export function createNativeServices(): Services {
 	const [{ regionCode, measurementSystem, temperatureUnit }] = getLocales();
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
 		keyValueStore: createMMKV({ id: "telltale" }),
 		locale: { regionCode, measurementSystem, temperatureUnit },
 		createId: randomUUID,
-		openSystemSettings: () => Linking.openSettings(),
+		openSystemSettings,
+		setNativeTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
 	};
 }

@@ -1,5 +1,12 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
+import {
+	AndroidHaptics,
+	NotificationFeedbackType,
+	notificationAsync,
+	performAndroidHapticsAsync,
+	selectionAsync,
+} from "expo-haptics";
 import { createContext, use } from "react";
+import { Platform } from "react-native";
 
 export type HapticKind = "selection" | "success" | "warning" | "error";
 
@@ -12,7 +19,10 @@ const NOTIFICATION_TYPES = {
 };
 
 function playHaptic(kind: HapticKind): void {
-	void (kind === "selection" ? selectionAsync() : notificationAsync(NOTIFICATION_TYPES[kind]));
+	if (kind !== "selection") void notificationAsync(NOTIFICATION_TYPES[kind]);
+	// On Android, `selectionAsync` runs the vibration motor instead of the system's touch feedback.
+	else if (Platform.OS === "android") void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+	else void selectionAsync();
 }
 
 function skipHaptic(): void {}

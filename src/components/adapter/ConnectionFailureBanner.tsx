@@ -8,13 +8,14 @@ import { Banner } from "@/components/ui/Banner";
 import { useOnForeground } from "@/components/ui/useOnForeground";
 import type { ConnectionFailure } from "@/domain/adapter/connectionFailure";
 import { t } from "@/i18n";
+import type { SettingsPage } from "@/services/services";
 import { useAppContext } from "@/stores/hooks";
 
-const FAILURES_FIXED_IN_SETTINGS: ConnectionFailure[] = [
-	"bluetoothPermissionDenied",
-	"bluetoothOff",
-	"locationServicesOff",
-];
+const SETTINGS_PAGES: Partial<Record<ConnectionFailure, SettingsPage>> = {
+	bluetoothPermissionDenied: "app",
+	bluetoothOff: "bluetooth",
+	locationServicesOff: "location",
+};
 
 const FAILURE_ICONS: Partial<Record<ConnectionFailure, LucideIcon>> = {
 	bluetoothPermissionDenied: BluetoothOff,
@@ -33,6 +34,7 @@ interface ConnectionFailureBannerProps {
 export function ConnectionFailureBanner({ failure, onRetry }: ConnectionFailureBannerProps): ReactNode {
 	const { services } = useAppContext();
 	const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
+	const settingsPage = SETTINGS_PAGES[failure];
 
 	// Android's permission prompt also backgrounds the app, so retrying on every return would prompt in a loop.
 	useOnForeground(() => {
@@ -45,9 +47,9 @@ export function ConnectionFailureBanner({ failure, onRetry }: ConnectionFailureB
 		if (failure === "bluetoothOff") return services.adapterLink.onBluetoothEnabled(onRetry);
 	}, [failure, onRetry, services]);
 
-	function openSettings(): void {
+	function openSettings(page: SettingsPage): void {
 		setHasOpenedSettings(true);
-		void services.openSystemSettings();
+		void services.openSystemSettings(page);
 	}
 
 	return (
@@ -56,11 +58,7 @@ export function ConnectionFailureBanner({ failure, onRetry }: ConnectionFailureB
 			icon={FAILURE_ICONS[failure] ?? Unplug}
 			title={t(`connection.failure.${failure}.title`)}
 			message={t(`connection.failure.${failure}.message`)}
-			action={
-				FAILURES_FIXED_IN_SETTINGS.includes(failure)
-					? { label: t("connection.openSettings"), onPress: openSettings }
-					: undefined
-			}
+			action={settingsPage && { label: t("connection.openSettings"), onPress: () => openSettings(settingsPage) }}
 		/>
 	);
 }

@@ -25,6 +25,11 @@ export function Troubleshooting({ failure, onRetry }: TroubleshootingProps): Rea
 	const { connectionStore } = useAppContext();
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+	/** An operation that finished behind the setup guide would navigate from the wrong screen. */
+	function retryIfFocused(): void {
+		if (navigation.isFocused()) onRetry();
+	}
+
 	function retryWithAdapter(adapter: Adapter): void {
 		setIsPickerOpen(false);
 		connectionStore.selectAdapter(adapter);
@@ -33,7 +38,7 @@ export function Troubleshooting({ failure, onRetry }: TroubleshootingProps): Rea
 
 	return (
 		<>
-			<ConnectionFailureBanner failure={failure} onRetry={onRetry} />
+			<ConnectionFailureBanner failure={failure} onRetry={retryIfFocused} />
 			<Section label={t("connection.whereItStopped")}>
 				<ConnectionSteps currentStep={FAILED_STEP_BY_FAILURE[failure]} currentState="failed" />
 			</Section>

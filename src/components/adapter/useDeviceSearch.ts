@@ -20,16 +20,23 @@ export function useDeviceSearch(isPaused: boolean): { search: DeviceSearch; rest
 		if (!isSearching) return;
 		const controller = new AbortController();
 		let foundDevices: NearbyDevice[] = [];
-		const timer = setTimeout(() => setSearch({ status: "finished", devices: foundDevices }), SEARCH_DURATION_MS);
+		let timer: ReturnType<typeof setTimeout> | undefined;
+
+		/** Time spent in the permission prompt does not count. */
+		function startTimer(): void {
+			timer = setTimeout(() => setSearch({ status: "finished", devices: foundDevices }), SEARCH_DURATION_MS);
+		}
 
 		function showDevices(devices: NearbyDevice[]): void {
 			foundDevices = devices;
 			setSearch({ status: "searching", devices });
 		}
 
-		adapterLink.searchDevices({ signal: controller.signal, onDevices: showDevices }).catch((error: unknown) => {
-			if (!controller.signal.aborted) setSearch({ status: "failed", failure: getConnectionFailure(error) });
-		});
+		adapterLink
+			.searchDevices({ signal: controller.signal, onDevices: showDevices }, startTimer)
+			.catch((error: unknown) => {
+				if (!controller.signal.aborted) setSearch({ status: "failed", failure: getConnectionFailure(error) });
+			});
 		return () => {
 			clearTimeout(timer);
 			controller.abort();

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
+import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import type { ScanMetadata } from "@/domain/scan/scan";
 import type { AppContext } from "@/stores/appContext";
 import { useAppContext } from "@/stores/hooks";
@@ -30,9 +31,10 @@ export function useScan<Scan extends ScanMetadata>({
 	const navigation = useNavigation();
 	const playHaptic = useHaptics();
 	const [store] = useState(() => createStore(context));
+	useScreenAwake();
 
 	const handleStateChange = useEffectEvent((state: ScanState<Scan>) => {
-		if (state.phase === "idle") navigation.goBack();
+		if (state.phase === "idle" && navigation.isFocused()) navigation.goBack();
 		if (state.phase !== "finished") return;
 		playHaptic(state.scan.status === "complete" ? "success" : "warning");
 		onFinish(state.scan);

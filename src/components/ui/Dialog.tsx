@@ -10,6 +10,7 @@ import { LAYOUT, RADII, type Tone } from "@/theme/tokens";
 import { createThemedStyles, useThemedStyles } from "@/theme/useTheme";
 import { Button } from "./Button";
 import { IconTile } from "./Icon";
+import { useOverlayRegistration } from "./OverlayHost";
 import { Text } from "./Text";
 
 const DIALOG_MARGIN = 12;
@@ -38,6 +39,7 @@ export function Dialog({ icon, tone, title, message, actions, children, onClose 
 		marginBottom: insets.bottom + DIALOG_MARGIN,
 	};
 
+	useOverlayRegistration();
 	// An open keyboard would cover the dialog.
 	useEffect(() => Keyboard.dismiss(), []);
 

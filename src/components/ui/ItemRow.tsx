@@ -80,5 +80,6 @@ export function RowNote({ children }: { children: string }): ReactNode {
 const styles = StyleSheet.create({
 	row: { minHeight: 54, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 11 },
 	body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12, rowGap: 6 },
-	text: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
+	// Yoga ignores `flexBasis` on a row's only flexible child if it also shrinks.
+	text: { flexGrow: 1, flexBasis: "50%" },
 });

@@ -8,7 +8,7 @@ import { type ScreenChromeProps, ScreenFrame, useScreenPadding } from "./ScreenF
 import { ScreenTitle, type ScreenTitleProps } from "./ScreenTitle";
 
 /** Leaves room above the keyboard for a field's suggestions and error. */
-const KEYBOARD_OFFSET = 110;
+const KEYBOARD_OFFSET = 96;
 
 type ScreenProps = ScreenChromeProps & ScreenTitleProps & { children: ReactNode };
 
@@ -18,7 +18,7 @@ export function Screen({ title, overline, subtitle, children, ...chrome }: Scree
 	return (
 		<ScreenFrame {...chrome}>
 			<KeyboardAwareScrollView
-				bottomOffset={KEYBOARD_OFFSET}
+				bottomOffset={KEYBOARD_OFFSET + (chrome.footer ? LAYOUT.buttonHeight : 0)}
 				keyboardDismissMode="interactive"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[styles.scrollContent, padding]}

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { type ReactNode, use } from "react";
 import { useWindowDimensions, View, type ViewStyle } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/i18n";
 import { LAYOUT } from "@/theme/tokens";
@@ -65,14 +66,16 @@ export function ScreenFrame({
 	);
 }
 
+/** Rises with the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 	const styles = useThemedStyles(themedStyles);
+	const insets = useSafeAreaInsets();
 	const padding = useScreenPadding({ isAtBottomEdge: true });
 	return (
-		<View style={[styles.footer, padding]}>
+		<KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.footer, padding]}>
 			<EdgeFade edge="top" />
 			{children}
-		</View>
+		</KeyboardStickyView>
 	);
 }
 
@@ -87,5 +90,5 @@ const themedStyles = createThemedStyles(({ colors }) => ({
 	},
 	headerCenter: { flex: 1, alignItems: "center" },
 	headerRight: { minWidth: LAYOUT.headerButtonSize, flexDirection: "row", gap: 8 },
-	footer: { gap: 8, paddingTop: 4 },
+	footer: { gap: 8, paddingTop: 4, backgroundColor: colors.background },
 }));

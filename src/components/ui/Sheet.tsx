@@ -12,6 +12,7 @@ import { t } from "@/i18n";
 import { LAYOUT, RADII } from "@/theme/tokens";
 import { createThemedStyles, useThemedStyles } from "@/theme/useTheme";
 import { Column, Row } from "./Flex";
+import { useOverlayRegistration } from "./OverlayHost";
 import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
 import { useAndroidBack } from "./useAndroidBack";
@@ -36,6 +37,7 @@ export function Sheet({ title, message, isFullHeight = false, children, onClose 
 
 	useEffect(() => modalRef.current?.present(), []);
 	useAndroidBack(onClose);
+	useOverlayRegistration();
 
 	return (
 		<BottomSheetModal
@@ -52,7 +54,7 @@ export function Sheet({ title, message, isFullHeight = false, children, onClose 
 			onDismiss={() => modalRef.current && onClose()}
 		>
 			<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-				<Column aria-modal style={[styles.content, { paddingBottom: insets.bottom + LAYOUT.screenMargin }]}>
+				<Column style={[styles.content, { paddingBottom: insets.bottom + LAYOUT.screenMargin }]}>
 					<Row justify="space-between">
 						<Text role="heading" variant="heading" style={styles.text}>
 							{title}

@@ -15,7 +15,13 @@ export function Text({ variant = "body", color = "textPrimary", align, style, ..
 	return (
 		<NativeText
 			maxFontSizeMultiplier={getMaxFontScale(variant)}
-			style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+			style={[
+				TEXT_STYLES[variant],
+				{ color: colors[color], textAlign: align, flexShrink: 1 },
+				// iOS does not scale a fixed line height when it shrinks text to fit.
+				props.adjustsFontSizeToFit && { lineHeight: undefined },
+				style,
+			]}
 			{...props}
 		/>
 	);

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { changeAppState } from "@/test/appState";
-import { pressButton, renderApp, startScan } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp, startScan } from "@/test/renderApp";
 
 const stallAtPendingCodes = ({ simulator }) => simulator.injectFault({ kind: "noResponse", commandPattern: /^07/ });
 
@@ -99,4 +99,18 @@ it("finishes a scan during which the app goes to the background", async () => {
 	await changeAppState("background");
 
 	expect(await screen.findByText("3 codes")).toBeOnTheScreen();
+});
+
+it("does not resume behind the setup guide when Bluetooth is turned on", async () => {
+	const { controls } = await renderApp({
+		scenario: "misfire",
+		beforeLaunch: (fakes) => fakes.controls.setBluetoothEnabled(false),
+	});
+	await startScan();
+	await pressButton("Setup guide and adapter list");
+
+	act(() => controls.setBluetoothEnabled(true));
+	await advanceTime(5000);
+
+	expect(screen.getByRole("heading", { name: "Setup guide" })).toBeOnTheScreen();
 });

@@ -69,7 +69,7 @@ export const vehicle = {
 	},
 	delete: {
 		action: "Delete vehicle",
-		title: "Delete {{name}}?",
+		title: "Delete “{{name}}”?",
 		message: "Its scans, recordings and log lines are deleted too. This can't be undone.",
 	},
 	discard: {

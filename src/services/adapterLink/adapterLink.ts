@@ -17,8 +17,8 @@ export interface DeviceSearchOptions {
 
 /** Bluetooth and Wi-Fi access to adapters. Its failures are `ConnectionError`s. */
 export interface AdapterLink {
-	/** Requests the Bluetooth permission, then searches until `signal` aborts. */
-	searchDevices(options: DeviceSearchOptions): Promise<void>;
+	/** Requests the Bluetooth permission, then calls `onStart` and searches until `signal` aborts. */
+	searchDevices(options: DeviceSearchOptions, onStart?: () => void): Promise<void>;
 	/** Requests the permissions that `address` needs and returns a transport that is not yet connected. */
 	createTransport(address: AdapterAddress): Promise<AdapterTransport>;
 	/** Calls `listener` when Bluetooth is turned on. Returns a function that removes `listener`. */

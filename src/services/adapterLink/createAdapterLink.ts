@@ -46,8 +46,9 @@ export function createAdapterLink(libraries: AdapterLinkLibraries): AdapterLink 
 	}
 
 	return {
-		searchDevices: async (options) => {
+		searchDevices: async (options, onStart) => {
 			const { searchDevices } = await acquireBluetooth();
+			if (!options.signal.aborted) onStart?.();
 			await searchDevices(options);
 		},
 		createTransport: async (address) => {
