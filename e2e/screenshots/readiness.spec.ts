@@ -72,6 +72,8 @@ test("a drive guide for a car that should not be driven", async ({ app }) => {
 		scenario: "misfire",
 		seed: seedCodeScans(buildReadinessScan({ milOn: true, stored: ["P0217"], incomplete: ["catalyst"] })),
 	});
+	await app.saveScreenshot("readiness-fix-now");
+
 	await app.pressButton("Catalytic converter");
 	await app.saveScreenshot("drive-guide-fix-now");
 });

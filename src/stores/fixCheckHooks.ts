@@ -1,8 +1,8 @@
 import { type CodeReading, type CodeScan, EMPTY_CODE_READING } from "@/domain/codes/codeScan";
 import { isFullyRead } from "@/domain/codes/openCodes";
-import { type RatedCode, rateCodes } from "@/domain/codes/ratedCode";
+import { rateCodes } from "@/domain/codes/ratedCode";
 import type { FixCheck } from "@/domain/fixCheck/fixCheck";
-import { type FixCheckStatus, listCurrentFixChecks } from "@/domain/fixCheck/fixCheckStatus";
+import { type FixCheckStatus, listCurrentFixChecks, listUntestedFixNowCodes } from "@/domain/fixCheck/fixCheckStatus";
 import { useAppContext, useStorageQuery, useVehicle } from "./hooks";
 
 /** In order of precedence. */
@@ -19,14 +19,23 @@ export function useScansToCompare(vehicleId: string): CodeScan[] {
 	});
 }
 
-/** If the clear record has been deleted, the cleared codes are rated as stored codes without a freeze frame. */
-export function useCodesBeforeClear({ vehicleId, clearId, codes }: FixCheck): RatedCode[] {
+/** Returns the distinct codes of `statuses` that were rated fixNow before their clear and have no clean scan yet. */
+export function useUntestedFixNowCodes(vehicleId: string, statuses: FixCheckStatus[]): string[] {
 	const { catalog } = useAppContext();
 	const vehicle = useVehicle(vehicleId);
-	const record = useStorageQuery((storage) => storage.clearRecords.findById(vehicleId, clearId));
-	const reading: CodeReading = record?.scanBefore.reading ?? {
-		...EMPTY_CODE_READING,
-		stored: { state: "complete", codes },
-	};
-	return vehicle ? rateCodes(reading, catalog, vehicle) : [];
+	const clearRecords = useStorageQuery((storage) =>
+		statuses.map(({ fixCheck }) => storage.clearRecords.findById(vehicleId, fixCheck.clearId)),
+	);
+	if (!vehicle) return [];
+
+	const codes = statuses.flatMap((status, index) => {
+		const reading = clearRecords[index]?.scanBefore.reading ?? buildFallbackReading(status.fixCheck);
+		return listUntestedFixNowCodes(status, rateCodes(reading, catalog, vehicle));
+	});
+	return [...new Set(codes)];
+}
+
+/** Replaces the reading of a deleted clear record: the cleared codes as stored codes, without a freeze frame. */
+function buildFallbackReading({ codes }: FixCheck): CodeReading {
+	return { ...EMPTY_CODE_READING, stored: { state: "complete", codes } };
 }

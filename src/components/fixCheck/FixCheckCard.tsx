@@ -9,10 +9,10 @@ import { Text } from "@/components/ui/Text";
 import { summarizeCodes } from "@/domain/codes/codeText";
 import { REQUIRED_CLEAN_SCAN_COUNT } from "@/domain/fixCheck/fixCheck";
 import type { FixCheckStatus } from "@/domain/fixCheck/fixCheckStatus";
-import { describeFixCheck, describeUntestedFixNowCodes } from "@/domain/fixCheck/fixCheckText";
+import { describeFixCheck } from "@/domain/fixCheck/fixCheckText";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
-import { useCodesBeforeClear } from "@/stores/fixCheckHooks";
+import { useUntestedFixNowCodes } from "@/stores/fixCheckHooks";
 import { useSettings } from "@/stores/hooks";
 import type { ColorName } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
@@ -24,7 +24,7 @@ const SCAN_NUMBERS = Array.from({ length: REQUIRED_CLEAN_SCAN_COUNT }, (_, index
 export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPress?(): void }): ReactNode {
 	const { title, message } = describeFixCheck(status, useSettings());
 	const { fixCheck, decidingCode } = status;
-	const warning = describeUntestedFixNowCodes(status, useCodesBeforeClear(fixCheck));
+	const fixNowCodes = useUntestedFixNowCodes(fixCheck.vehicleId, [status]);
 	return (
 		<Card isRaised onPress={onPress}>
 			<Row wrap gap={6} justify="space-between">
@@ -42,9 +42,9 @@ export function FixCheckCard({ status, onPress }: { status: FixCheckStatus; onPr
 			)}
 			{decidingCode.state === "held" && <ScanSegments filledCount={REQUIRED_CLEAN_SCAN_COUNT} color="success" />}
 			<Text color="textSecondary">{message}</Text>
-			{warning !== null && (
+			{fixNowCodes.length > 0 && (
 				<Text variant="control" color="danger">
-					{warning}
+					{t("fixCheck.fixNowWarning", { codes: summarizeCodes(fixNowCodes) })}
 				</Text>
 			)}
 		</Card>

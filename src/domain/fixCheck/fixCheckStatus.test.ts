@@ -1,6 +1,12 @@
 import { buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
 import { createObservation } from "./fixCheck";
-import { addObservation, evaluateFixCheck, listCurrentFixChecks } from "./fixCheckStatus";
+import {
+	addObservation,
+	evaluateFixCheck,
+	findTestedFixCheck,
+	listCurrentFixChecks,
+	listUntestedFixNowCodes,
+} from "./fixCheckStatus";
 
 const getTimestamp = (day) => new Date(2027, 0, day, 12).toISOString();
 
@@ -68,5 +74,43 @@ describe("listCurrentFixChecks", () => {
 		const returned = buildReturnedFixCheck({ clearDay: 1, returnDay: 6 });
 
 		expect(listCurrent([watchingSinceDay5, returned], 6)).toEqual([returned, watchingSinceDay5]);
+	});
+});
+
+describe("findTestedFixCheck", () => {
+	const cleanScans = buildCleanScans({ scan: { startedAt: getTimestamp(2) } });
+	const heldStatus = evaluateFixCheck(buildFixCheck({ laterScans: cleanScans }));
+	const laterScan = buildScanAtDistance(90, { stored: ["P0420"], scan: { startedAt: getTimestamp(5) } });
+
+	it("finds the Fix Check that the scan decided", () => {
+		expect(findTestedFixCheck([heldStatus], cleanScans.at(-1))).toBe(heldStatus);
+	});
+
+	it("ignores the verdict of an earlier scan", () => {
+		expect(findTestedFixCheck([heldStatus], laterScan)).toBeNull();
+	});
+
+	it("finds a Fix Check that is watching", () => {
+		const watchingStatus = evaluateFixCheck(buildFixCheck());
+
+		expect(findTestedFixCheck([heldStatus, watchingStatus], laterScan)).toBe(watchingStatus);
+	});
+});
+
+describe("listUntestedFixNowCodes", () => {
+	function listCodes(urgency, laterScans) {
+		return listUntestedFixNowCodes(evaluateFixCheck(buildFixCheck({ laterScans })), [{ code: "P0301", urgency }]);
+	}
+
+	it("lists a cleared fixNow code", () => {
+		expect(listCodes("fixNow", [])).toEqual(["P0301"]);
+	});
+
+	it("omits a code of lower urgency", () => {
+		expect(listCodes("fixSoon", [])).toEqual([]);
+	});
+
+	it("omits a code with a clean scan", () => {
+		expect(listCodes("fixNow", [buildScanAtDistance(10)])).toEqual([]);
 	});
 });

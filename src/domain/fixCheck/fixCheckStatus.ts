@@ -1,4 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { CodeScan } from "@/domain/codes/codeScan";
+import type { RatedCode } from "@/domain/codes/ratedCode";
 import { type CodeProgress, evaluateCodeProgress } from "./codeProgress";
 import type { FixCheck, Observation } from "./fixCheck";
 
@@ -52,6 +54,23 @@ export function listCurrentFixChecks(fixChecks: FixCheck[], now: Date): FixCheck
 		.map(evaluateFixCheck)
 		.filter(isCurrent)
 		.sort((left, right) => comparePrecedence(left.decidingCode, right.decidingCode));
+}
+
+/** Returns the Fix Check that `scan` tested. A verdict from an earlier scan may be about another fault. */
+export function findTestedFixCheck(statuses: FixCheckStatus[], scan: CodeScan | null): FixCheckStatus | null {
+	const isTested = ({ decidingCode }: FixCheckStatus): boolean =>
+		decidingCode.state === "watching" || decidingCode.decidedAt === scan?.startedAt;
+	return statuses.find(isTested) ?? null;
+}
+
+/** Returns the cleared fixNow codes with no clean scan yet. They may be unrepaired, which makes driving unsafe. */
+export function listUntestedFixNowCodes({ codes }: FixCheckStatus, codesBeforeClear: RatedCode[]): string[] {
+	const untestedCodes = codes
+		.filter((progress) => progress.state === "watching" && progress.cleanScanCount === 0)
+		.map(({ code }) => code);
+	return codesBeforeClear
+		.filter(({ code, urgency }) => urgency === "fixNow" && untestedCodes.includes(code))
+		.map(({ code }) => code);
 }
 
 /** Within one state, the code that is furthest from a verdict or has the latest verdict comes first. */

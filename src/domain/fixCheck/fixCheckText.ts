@@ -1,5 +1,4 @@
 import { summarizeCodes } from "@/domain/codes/codeText";
-import type { RatedCode } from "@/domain/codes/ratedCode";
 import { formatDistanceCounter } from "@/domain/readiness/counters";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import { formatQuantity } from "@/domain/units/quantity";
@@ -30,17 +29,6 @@ export function describeFixCheck(
 		title: hasGoodEvidence ? t("fixCheck.headline.watching") : t("fixCheck.headline.untested"),
 		message: sentences.filter(Boolean).join(" "),
 	};
-}
-
-/** A Fix Check asks for driving, which is unsafe with a fixNow fault that was cleared but not repaired. */
-export function describeUntestedFixNowCodes({ codes }: FixCheckStatus, codesBeforeClear: RatedCode[]): string | null {
-	const untestedCodes = codes
-		.filter((progress) => progress.state === "watching" && progress.cleanScanCount === 0)
-		.map(({ code }) => code);
-	const fixNowCodes = codesBeforeClear
-		.filter(({ code, urgency }) => urgency === "fixNow" && untestedCodes.includes(code))
-		.map(({ code }) => code);
-	return fixNowCodes.length > 0 ? t("fixCheck.fixNowWarning", { codes: summarizeCodes(fixNowCodes) }) : null;
 }
 
 /** Returns the code's state or count, and what it is waiting for or when it was decided. */

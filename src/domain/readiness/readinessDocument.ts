@@ -1,4 +1,6 @@
+import { formatRatedCode } from "@/domain/codes/codeText";
 import { describeWarningLight } from "@/domain/codes/diagnosisText";
+import type { RatedCode } from "@/domain/codes/ratedCode";
 import { buildTextDocument, type TextDocument } from "@/domain/reports/textDocument";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
@@ -10,6 +12,7 @@ export function buildReadinessDocument(
 	readiness: Readiness,
 	vehicle: Vehicle,
 	preferences: UnitPreferences,
+	codes: RatedCode[] = [],
 ): TextDocument {
 	const { startedAt, status: scanStatus, reading } = readiness.scan;
 	const { title, reason, advice, progress, distanceSinceClear, monitors, rules } = describeReadiness(
@@ -21,6 +24,7 @@ export function buildReadinessDocument(
 
 	return buildTextDocument({ title: t("readiness.title"), vehicle, startedAt }, [
 		{ heading: t("readiness.section.result"), lines: resultLines },
+		{ heading: t("readiness.section.codes"), lines: codes.map(formatRatedCode) },
 		{
 			heading: progress ?? t("readiness.section.monitors"),
 			lines: monitors.map(({ name, status }) => `${name}: ${status}`),

@@ -9,7 +9,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
-import { buildCodeSections, buildModuleSection, buildReadinessSection, type ReportSection } from "./reportSections";
+import { buildCodeSections, buildModuleSections, buildReadinessSection, type ReportSection } from "./reportSections";
 import type { ExportSubject } from "./textDocument";
 
 export interface MechanicReport extends ExportSubject {
@@ -58,7 +58,7 @@ export function buildMechanicReport({
 		sections: [
 			...buildCodeSections(diagnosis, preferences),
 			buildReadinessSection(readiness, preferences),
-			buildModuleSection(moduleScans[0]),
+			...buildModuleSections(moduleScans),
 		],
 	};
 }

@@ -2,7 +2,7 @@ import { loadCatalog } from "@/domain/catalog/catalog";
 import { diagnoseScan } from "@/domain/codes/diagnosis";
 import { evaluateReadiness } from "@/domain/readiness/readiness";
 import { buildCodeScan, buildFreezeFrame, buildReading, buildVehicle } from "@/test/builders";
-import { buildModuleScan } from "@/test/moduleBuilders";
+import { buildModuleCode, buildModuleReading, buildModuleResult, buildModuleScan } from "@/test/moduleBuilders";
 import { METRIC_UNITS, US_UNITS } from "@/test/unitPreferences";
 import { buildMechanicReport } from "./mechanicReport";
 import { renderReportHtml } from "./reportHtml";
@@ -38,6 +38,17 @@ it("dates the module results", () => {
 	const moduleScan = buildModuleScan({ startedAt: new Date(2026, 10, 3, 9, 30).toISOString() });
 
 	expect(renderReport({ moduleScans: [moduleScan] })).toContain("Read 3 Nov 2026, 9:30.");
+});
+
+it("lists and dates the failing code of a module that no longer replies", () => {
+	const buildScan = (day, module) =>
+		buildModuleScan({
+			startedAt: new Date(2026, 10, day, 9, 30).toISOString(),
+			reading: buildModuleReading({ modules: [buildModuleResult(module)] }),
+		});
+	const moduleScans = [buildScan(5, { outcome: "noReply" }), buildScan(3, { codes: [buildModuleCode()] })];
+
+	expect(renderReport({ moduleScans })).toMatch(/failing in an earlier scan.*3 Nov 2026, 9:30.*C1206/s);
 });
 
 it("says when the modules have not been read", () => {

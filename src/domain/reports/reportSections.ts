@@ -4,8 +4,9 @@ import { describeCodeCount, describeWarningLight, getCodeTitle } from "@/domain/
 import { describeFreezeFrame } from "@/domain/codes/freezeFrameText";
 import { isAwaitingRetest, type RatedCode } from "@/domain/codes/ratedCode";
 import type { Urgency } from "@/domain/codes/urgency";
+import { type FailingModule, listFailingModules } from "@/domain/modules/failingModules";
 import { formatCodeLine } from "@/domain/modules/moduleDocuments";
-import { listModuleEntries } from "@/domain/modules/moduleEntries";
+import { buildModuleEntry, listModuleEntries, type ModuleEntry } from "@/domain/modules/moduleEntries";
 import { isModuleScanFinished, type ModuleScan } from "@/domain/modules/moduleScan";
 import { describeOutcome, getEntryTitle } from "@/domain/modules/moduleText";
 import type { Readiness } from "@/domain/readiness/readiness";
@@ -72,16 +73,34 @@ export function buildReadinessSection(readiness: Readiness, preferences: UnitPre
 	};
 }
 
-export function buildModuleSection(scan: ModuleScan | undefined): ReportSection {
+/** `scans` is newest first. */
+export function buildModuleSections(scans: ModuleScan[]): ReportSection[] {
+	const [latestScan] = scans;
 	const heading = t("reports.section.modules");
-	if (!scan) return { heading, notes: [t("reports.modulesNotRead")], rows: [], isCompact: false };
+	if (!latestScan) return [{ heading, notes: [t("reports.modulesNotRead")], rows: [], isCompact: false }];
 
-	const notes: string[] = [t("reports.modulesReadAt", { dateTime: formatDateTime(scan.startedAt) })];
-	if (!isModuleScanFinished(scan)) notes.push(t("scan.interrupted.message"));
-	const rows = listModuleEntries(scan.reading).map((entry) => ({
-		label: getEntryTitle(entry),
-		value: describeOutcome(entry),
-		details: entry.codes.map(formatCodeLine),
-	}));
-	return { heading, notes, rows, isCompact: false };
+	const notes: string[] = [t("reports.modulesReadAt", { dateTime: formatDateTime(latestScan.startedAt) })];
+	if (!isModuleScanFinished(latestScan)) notes.push(t("scan.interrupted.message"));
+	const latestSection = {
+		heading,
+		notes,
+		rows: listModuleEntries(latestScan.reading).map(buildModuleRow),
+		isCompact: false,
+	};
+	const earlierRows = listFailingModules(scans)
+		.filter(({ scan }) => scan.id !== latestScan.id)
+		.map(buildEarlierFailureRow);
+	if (earlierRows.length === 0) return [latestSection];
+	return [
+		latestSection,
+		{ heading: t("reports.section.earlierFailures"), notes: [], rows: earlierRows, isCompact: false },
+	];
+}
+
+function buildModuleRow(entry: ModuleEntry): ReportRow {
+	return { label: getEntryTitle(entry), value: describeOutcome(entry), details: entry.codes.map(formatCodeLine) };
+}
+
+function buildEarlierFailureRow({ module, scan }: FailingModule): ReportRow {
+	return { ...buildModuleRow(buildModuleEntry(module)), value: formatDateTime(scan.startedAt) };
 }

@@ -1,11 +1,9 @@
+import { formatRatedCode } from "@/domain/codes/codeText";
 import type { Diagnosis } from "@/domain/codes/diagnosis";
-import { getCodeTitle } from "@/domain/codes/diagnosisText";
-import type { RatedCode } from "@/domain/codes/ratedCode";
 import { buildTextDocument, formatValueLine, type TextDocument } from "@/domain/reports/textDocument";
 import type { UnitPreferences } from "@/domain/settings/settings";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { joinSummary } from "@/lib/text";
 import { evaluateUsedCar } from "./usedCarCheck";
 import { describeUsedCar } from "./usedCarText";
 
@@ -23,16 +21,11 @@ export function buildUsedCarDocument(
 	return buildTextDocument({ title: t("usedCar.title"), vehicle, startedAt: scan.startedAt }, [
 		{ heading: t("usedCar.section.result"), lines: [title, message, partialNotice] },
 		{ heading: t("usedCar.section.flagged"), lines: findings.flagged.map(formatValueLine) },
-		{ heading: t("usedCar.section.codes"), lines: codes.map(formatCodeLine) },
+		{ heading: t("usedCar.section.codes"), lines: codes.map(formatRatedCode) },
 		{ heading: t("usedCar.section.explanations"), lines: innocentExplanations },
 		{ heading: t("usedCar.section.questions"), lines: sellerQuestions },
 		{ heading: t("usedCar.section.notReported"), lines: findings.notReported.map(formatValueLine) },
 		{ heading: t("usedCar.section.normal"), lines: findings.normal.map(formatValueLine) },
 		{ heading: t("usedCar.section.scope"), lines: [t("usedCar.scope")] },
 	]);
-}
-
-function formatCodeLine(ratedCode: RatedCode): string {
-	const kinds = ratedCode.kinds.map((kind) => t(`codes.kind.${kind}`));
-	return joinSummary([ratedCode.code, getCodeTitle(ratedCode), kinds.join(", ")]);
 }

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { subDays } from "date-fns/subDays";
 import { buildCodeScan } from "@/test/builders";
 import { clearCodes, pressAndSettle, renderCodeResults } from "@/test/clearScreenDriver";
-import { buildClearRecord, buildFixCheck } from "@/test/fixCheckBuilders";
-import { pressButton, renderApp } from "@/test/renderApp";
+import { buildClearRecord, buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
+import { pressButton, renderApp, startScan } from "@/test/renderApp";
 
 async function openFixCheck(codes, seed) {
 	await renderApp({
@@ -43,6 +44,21 @@ it("compares with the previous scan when nothing was cleared", async () => {
 		"Still there",
 		"Gone",
 	]);
+});
+
+it("compares with the previous scan when the fix of another code held earlier", async () => {
+	const startedAt = subDays(new Date(), 1).toISOString();
+	const laterScans = [10, 20, 30].map((distanceKm) => buildScanAtDistance(distanceKm, { scan: { startedAt } }));
+	const fixCheck = buildFixCheck({ startedAt, codes: ["P0741"], laterScans });
+	await renderApp({
+		scenario: "misfire",
+		seed: (storage, vehicle) => storage.fixChecks.save({ ...fixCheck, vehicleId: vehicle.id }),
+	});
+	await startScan();
+
+	await pressAndSettle("Verify fix");
+
+	expect(screen.getByText("Still reported")).toBeOnTheScreen();
 });
 
 it("still warns about a Fix Now code when the clear record has been deleted", async () => {

@@ -8,7 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { buildFixCheckDocument } from "@/domain/fixCheck/fixCheckDocument";
-import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
+import { evaluateFixCheck, findTestedFixCheck } from "@/domain/fixCheck/fixCheckStatus";
 import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
@@ -34,7 +34,9 @@ export function FixCheckScreen({ navigation, route }: StackScreenProps<"FixCheck
 	const latestScan = useStorageQuery((storage) => storage.codeScans.findLatest(vehicleId));
 	if (!vehicle) return null;
 
-	const status = requestedFixCheck ? evaluateFixCheck(requestedFixCheck) : currentStatuses[0];
+	const status = requestedFixCheck
+		? evaluateFixCheck(requestedFixCheck)
+		: findTestedFixCheck(currentStatuses, latestScan);
 	if (!status) return <ScanComparisonScreen vehicle={vehicle} />;
 
 	const { fixCheck } = status;

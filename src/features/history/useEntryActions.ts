@@ -46,8 +46,10 @@ export function useEntryActions(vehicle: Vehicle): EntryActions {
 		switch (kind) {
 			case "codeScan":
 				return buildCodeScanDocument(diagnoseScan(record, catalog, vehicle), vehicle, settings);
-			case "readinessScan":
-				return buildReadinessDocument(evaluateReadiness(record, vehicle), vehicle, settings);
+			case "readinessScan": {
+				const { codes } = diagnoseScan(record, catalog, vehicle);
+				return buildReadinessDocument(evaluateReadiness(record, vehicle), vehicle, settings, codes);
+			}
 			case "usedCarScan":
 				return buildUsedCarDocument(diagnoseScan(record, catalog, vehicle), vehicle, settings);
 			case "clear":

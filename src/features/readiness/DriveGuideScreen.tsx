@@ -1,3 +1,4 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import SquareParking from "lucide-react-native/icons/square-parking";
 import { type ReactNode, useEffect, useState } from "react";
@@ -16,14 +17,18 @@ import { formatRelativeDateTime } from "@/lib/dateFormat";
 import type { StackScreenProps } from "@/navigation/routes";
 import { createDriveCheckStore } from "@/stores/driveCheckStore";
 import { useAppContext, useSettings, useVehicle } from "@/stores/hooks";
-import { DriveAdviceBanner } from "./components/DriveAdviceBanner";
+import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useReadiness } from "@/stores/useReadiness";
 import { DriveChecklist } from "./components/DriveChecklist";
 import { DriveSteps } from "./components/DriveSteps";
+import { DriveWarningBanner } from "./components/DriveWarningBanner";
 
 export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveGuide">): ReactNode {
 	const { vehicleId, monitor } = route.params;
 	const context = useAppContext();
 	const vehicle = useVehicle(vehicleId);
+	const diagnosis = useDiagnosis(vehicle);
+	const readiness = useReadiness(vehicle);
 	const settings = useSettings();
 	const currentDate = useCurrentDate();
 	const [store] = useState(() => createDriveCheckStore(context));
@@ -65,7 +70,21 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 				)
 			}
 		>
-			<DriveAdviceBanner vehicle={vehicle} monitor={monitor} isChecking={isChecking} />
+			{diagnosis && (
+				<DriveWarningBanner
+					diagnosis={diagnosis}
+					isScanning={isChecking}
+					onOpenCodes={() => navigation.navigate("CodeResults", { vehicleId })}
+				/>
+			)}
+			{readiness?.monitors?.complete.includes(monitor) && (
+				<Banner
+					tone="success"
+					icon={CircleCheck}
+					title={t("readiness.guide.complete.title")}
+					message={t("readiness.guide.complete.message")}
+				/>
+			)}
 			<Banner
 				tone="primary"
 				icon={SquareParking}

@@ -1,7 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { buildCodeScan } from "@/test/builders";
-import { buildClearRecord } from "@/test/fixCheckBuilders";
+import { buildCodeScan, buildFreezeFrame, buildReading } from "@/test/builders";
+import { buildClearRecord, buildFixCheck } from "@/test/fixCheckBuilders";
+import { buildReadinessScan, seedCodeScans } from "@/test/readinessBuilders";
 import { pressButton, pressControl, renderApp } from "@/test/renderApp";
+
+const OVERHEATING_SCAN = buildReadinessScan({ pending: ["P0217"], incomplete: ["catalyst", "egr"] });
 
 async function openReadiness(options) {
 	const testServices = await renderApp(options);
@@ -49,6 +52,34 @@ it("opens the text export", async () => {
 	await pressButton("Export text");
 
 	expect(await screen.findByText(/RESULT\sWould not pass/)).toBeOnTheScreen();
+});
+
+it("warns against driving with a Fix Now code", async () => {
+	await openReadiness({ scenario: "healthy", seed: seedCodeScans(OVERHEATING_SCAN) });
+
+	expect(screen.getByRole("button", { name: "Don't set off" })).toHaveTextContent(/Stop driving/);
+});
+
+it("warns against driving after a Fix Now code was cleared", async () => {
+	const seed = (storage, { id: vehicleId }) => {
+		const reading = buildReading({ stored: ["P0301"], frames: [buildFreezeFrame("P0301", 85)] });
+		const clear = buildClearRecord({ vehicleId, scanBefore: buildCodeScan({ vehicleId, reading }) });
+		storage.clearRecords.save(clear);
+		storage.codeScans.save(clear.scanAfter);
+		storage.fixChecks.save(buildFixCheck({ vehicleId, clearId: clear.id }));
+	};
+
+	await openReadiness({ scenario: "healthy", seed });
+
+	expect(screen.getByRole("button", { name: "Don't set off" })).toHaveTextContent(/before the clear: P0301/);
+});
+
+it("exports each code with its urgency", async () => {
+	await openReadiness({ scenario: "healthy", seed: seedCodeScans(OVERHEATING_SCAN) });
+
+	await pressButton("Export text");
+
+	expect(await screen.findByText(/CODES\sP0217 · .* · Pending · Fix Now/)).toBeOnTheScreen();
 });
 
 it("explains an electric car without asking for an adapter", async () => {

@@ -11,6 +11,7 @@ import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
+import { useDiagnosis } from "@/stores/useDiagnosis";
 import { useReadiness } from "@/stores/useReadiness";
 import { ReadinessResult } from "./components/ReadinessResult";
 
@@ -18,6 +19,7 @@ export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readine
 	const { vehicleId, scanId } = route.params;
 	const vehicle = useVehicle(vehicleId);
 	const readiness = useReadiness(vehicle, scanId);
+	const diagnosis = useDiagnosis(vehicle, scanId);
 	if (!vehicle) return null;
 
 	function startScan(): void {
@@ -36,7 +38,7 @@ export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readine
 		);
 	}
 
-	if (!readiness) {
+	if (!readiness || !diagnosis) {
 		return (
 			<Screen
 				overline={getVehicleName(vehicle)}
@@ -56,6 +58,7 @@ export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readine
 		<ReadinessResult
 			vehicle={vehicle}
 			readiness={readiness}
+			diagnosis={diagnosis}
 			onOpenCodes={() => navigation.navigate("CodeResults", { vehicleId, scanId })}
 			onRescan={startScan}
 		/>

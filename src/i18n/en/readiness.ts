@@ -44,12 +44,13 @@ export const readiness = {
 	sinceClear: "{{distance}} since cleared",
 	sinceClearNotReported: "Distance since cleared not reported",
 	counterAtLimit: "{{value}} or more",
+	driveWarning: { fixNow: "Don't set off", notKnown: "Not known if it's safe to drive" },
 	seeCodes: "See the codes",
 	state: { complete: "Complete", incomplete: "Incomplete", unsupported: "Not supported" },
 	incompleteWithNeed: "Incomplete. Needs {{need}}.",
 	stateNote:
 		"Complete means that the car has run the check, not that it found no fault. Checks that it doesn't support don't count.",
-	section: { result: "Result", monitors: "Checks", rules: "Test rules" },
+	section: { result: "Result", codes: "Codes", monitors: "Checks", rules: "Test rules" },
 	rules: {
 		name: {
 			eu: "EU and UK rules",
@@ -163,11 +164,6 @@ export const readiness = {
 			title: "Read this while parked",
 			message: "Never use your phone while driving. Keep to the law, and skip any step that isn't safe.",
 		},
-		fixNow: {
-			title: "Don't set off",
-			message: "This car has a fault rated Fix Now. Get it seen before you drive to finish a check.",
-		},
-		notKnown: { title: "Not known if it's safe to drive" },
 		complete: { title: "This check has finished", message: "The car reported it complete at the latest scan." },
 		conditions: "Before you set off",
 		steps: "How to drive",

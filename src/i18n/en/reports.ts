@@ -18,6 +18,7 @@ export const reports = {
 		freezeFrame: "Freeze frame for {{code}}",
 		readiness: "Readiness",
 		modules: "Other modules",
+		earlierFailures: "Modules failing in an earlier scan",
 	},
 	unreadStep: "{{step}}: not fully read.",
 	modulesNotRead: "ABS, airbag and the other modules have not been read.",

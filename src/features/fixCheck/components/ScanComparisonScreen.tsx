@@ -17,7 +17,7 @@ import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { useScansToCompare } from "@/stores/fixCheckHooks";
 import { OpenFaultBanner } from "./OpenFaultBanner";
 
-/** The result of Verify fix for a vehicle with no current Fix Check. */
+/** The result of Verify fix when the scan tested no Fix Check. */
 export function ScanComparisonScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const currentDate = useCurrentDate();
 	const scans = useScansToCompare(vehicle.id);

@@ -13,30 +13,38 @@ import { ItemRow } from "@/components/ui/ItemRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
-import { listDistinctCodes } from "@/domain/codes/ratedCode";
+import type { Diagnosis } from "@/domain/codes/diagnosis";
 import type { Readiness } from "@/domain/readiness/readiness";
 import { buildReadinessDocument } from "@/domain/readiness/readinessDocument";
 import { describeReadiness } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { useSettings } from "@/stores/hooks";
+import { DriveWarningBanner } from "./DriveWarningBanner";
 import { MonitorList } from "./MonitorList";
 import { VerdictCard } from "./VerdictCard";
 
 interface ReadinessResultProps {
 	vehicle: Vehicle;
 	readiness: Readiness;
+	diagnosis: Diagnosis;
 	onOpenCodes(): void;
 	onRescan(): void;
 }
 
-export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: ReadinessResultProps): ReactNode {
+export function ReadinessResult({
+	vehicle,
+	readiness,
+	diagnosis,
+	onOpenCodes,
+	onRescan,
+}: ReadinessResultProps): ReactNode {
 	const navigation = useNavigation();
 	const settings = useSettings();
 	const { scan } = readiness;
 	const overline = useRecordOverline(vehicle, scan);
 	const text = describeReadiness(readiness, settings);
-	const codes = listDistinctCodes(scan.reading);
+	const { codes } = diagnosis;
 
 	return (
 		<Screen
@@ -45,9 +53,12 @@ export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: R
 			overline={overline}
 			title={t("readiness.title")}
 			headerCenter={<AdapterStatusButton />}
-			headerRight={<TextExportButton buildDocument={() => buildReadinessDocument(readiness, vehicle, settings)} />}
+			headerRight={
+				<TextExportButton buildDocument={() => buildReadinessDocument(readiness, vehicle, settings, codes)} />
+			}
 			footer={<Button icon={ScanLine} label={t("codes.scanAgain")} onPress={onRescan} />}
 		>
+			<DriveWarningBanner diagnosis={diagnosis} onOpenCodes={onOpenCodes} />
 			<VerdictCard readiness={readiness} text={text} />
 			<InterruptedScanBanner scan={scan} />
 			{codes.length > 0 && (
@@ -55,7 +66,7 @@ export function ReadinessResult({ vehicle, readiness, onOpenCodes, onRescan }: R
 					<ItemRow
 						leading={<Icon icon={Engine} size={22} />}
 						title={t("readiness.seeCodes")}
-						subtitle={codes.join(", ")}
+						subtitle={codes.map(({ code }) => code).join(", ")}
 						onPress={onOpenCodes}
 					/>
 				</RowGroup>
