@@ -6,6 +6,7 @@ import { type Backup, createBackup } from "@/storage/backup/createBackup";
 import { type BackupRejection, readBackup } from "@/storage/backup/readBackup";
 import { type RestoreResult, restoreRecords } from "@/storage/backup/restoreRecords";
 import type { CoreContext } from "./appContext";
+import { mergeFixChecks } from "./fixCheckMerge";
 
 type BackupState =
 	| { phase: "idle" }
@@ -60,7 +61,9 @@ export function createBackupStore({ storage, services }: CoreContext): BackupSto
 			if (file === null) return { phase: "idle" };
 			const backup = await readBackup(file, storage);
 			if (backup.status !== "valid") return { phase: "restoreFailed", failure: backup.status };
-			return { phase: "restoreFinished", result: restoreRecords(storage, backup.records) };
+			const result = restoreRecords(storage, backup.records);
+			mergeFixChecks(storage, backup.records);
+			return { phase: "restoreFinished", result };
 		} catch {
 			return { phase: "restoreFailed", failure: "unreadableFile" };
 		}
