@@ -25,7 +25,9 @@ export function useAppLifecycle({ services, storage, connectionStore, adapterLog
 	useEffect(() => {
 		const subscription = AppState.addEventListener("change", (status) => {
 			if (status === "background") adapterLog.flushLog();
+			// Also on returning to the foreground, because the user frees disk space in another app.
+			storage.saveRetained();
 		});
 		return () => subscription.remove();
-	}, [adapterLog]);
+	}, [adapterLog, storage]);
 }

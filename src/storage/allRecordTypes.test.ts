@@ -36,10 +36,10 @@ it("moves everything but the settings, adapter and log through a backup", async 
 });
 
 describe("deleting a vehicle", () => {
-	it("removes its keys of every type, and no other key", () => {
+	it("removes only its keys of every type and the log without an owner", () => {
 		const { vehicleStore, vehicle, otherVehicle, getEntries } = createFullStorage();
 		const expectedKeys = Object.keys(STORED_VALUES).filter(
-			(key) => key.includes("/app/") || key.includes(otherVehicle.id),
+			(key) => /^(settings|adapter)\//.test(key) || key.includes(otherVehicle.id),
 		);
 
 		vehicleStore.deleteVehicle(vehicle);
@@ -47,10 +47,10 @@ describe("deleting a vehicle", () => {
 		expect(Object.keys(getEntries())).toEqual(expectedKeys);
 	});
 
-	it("leaves only the app's own records in memory after the last vehicle", () => {
+	it("leaves only the settings and adapter in memory after the last vehicle", () => {
 		const { vehicleStore, vehicle, otherVehicle, storage } = createFullStorage();
-		const { settings, adapters, logBatches } = listRecordsByRepository(storage);
-		const expectedRecords = [...settings, ...adapters, ...logBatches.filter(({ vehicleId }) => vehicleId === null)];
+		const { settings, adapters } = listRecordsByRepository(storage);
+		const expectedRecords = [...settings, ...adapters];
 
 		vehicleStore.deleteVehicle(vehicle);
 		vehicleStore.deleteVehicle(otherVehicle);

@@ -8,7 +8,10 @@ import type { Storage } from "./storage";
 
 /** Returns the scans that decide a vehicle's open codes, newest first, without reading the older ones. */
 export function listOpenCodeScans(storage: Storage, vehicleId: string): CodeScan[] {
-	return storage.codeScans.list(vehicleId, isFullyRead);
+	const readableScans = storage.codeScans.list(vehicleId, isFullyRead);
+	// Only `findLatest` has a fallback for an unreadable scan.
+	const latestScan = storage.codeScans.findLatest(vehicleId);
+	return latestScan && latestScan !== readableScans[0] ? [latestScan, ...readableScans] : readableScans;
 }
 
 /** Returns the scans that decide a vehicle's failing modules, newest first, without reading the older ones. */

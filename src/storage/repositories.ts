@@ -20,6 +20,7 @@ import { type Vehicle, vehicleSchema } from "@/domain/vehicle/vehicle";
 import { type SavedVehicleProfile, savedVehicleProfileSchema } from "@/domain/vehicle/vehicleProfile";
 import type { RecordKey } from "./keyIndex";
 import { createRepository, type Repository, type RepositoryDependencies } from "./repository";
+import { addUnreadableScanFallback } from "./unreadableScan";
 
 /** The owner of the records that belong to no vehicle. */
 export const APP_OWNER_ID = "app";
@@ -77,7 +78,7 @@ export function createRepositories(dependencies: RepositoryDependencies): Reposi
 		vehicleProfiles: defineRepository("vehicleProfile", savedVehicleProfileSchema, ({ vehicleId }) =>
 			getSingletonKey(vehicleId),
 		),
-		codeScans: defineRepository("codeScan", codeScanSchema, getEventKey),
+		codeScans: addUnreadableScanFallback(defineRepository("codeScan", codeScanSchema, getEventKey)),
 		clearRecords: defineRepository("clearRecord", clearRecordSchema, getEventKey),
 		fixChecks: defineRepository("fixCheck", fixCheckSchema, getEventKey),
 		moduleScans: defineRepository("moduleScan", moduleScanSchema, getEventKey),

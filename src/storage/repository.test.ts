@@ -174,7 +174,7 @@ describe("a failed write", () => {
 		expect(storage.vehicles.listAll()).toEqual([vehicle]);
 	});
 
-	it("can be retained for queries until the app closes", () => {
+	it("can be retained for queries without a write", () => {
 		const { storage, reopenStorage } = createStorageFixture();
 
 		storage.codeScans.retainInMemory(marchScan);

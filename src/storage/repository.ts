@@ -17,6 +17,7 @@ export interface RepositoryDependencies {
 	storageKeys: string[];
 	isOwnerRemoved(ownerId: string): boolean;
 	onChange(): void;
+	onWriteSuccess(): void;
 	onWriteFailure(): void;
 }
 
@@ -28,8 +29,10 @@ export interface Repository<Item> {
 	schema: z.ZodType<Item>;
 	/** Returns false, and changes nothing, when the write fails. Discards a record whose owner has been removed. */
 	save(record: Item): boolean;
-	/** Makes a record that could not be saved available to queries until the app closes. */
+	/** Makes a record that could not be saved available to queries, and to `saveRetained`. */
 	retainInMemory(record: Item): void;
+	/** Retries the write of each retained record. It stops at the first failure, and does not report it. */
+	saveRetained(): void;
 	remove(record: Item): void;
 	/** Removes readable and unreadable records alike. */
 	removeByOwner(ownerId: string, sortKeyPrefix?: string): void;
@@ -37,6 +40,8 @@ export interface Repository<Item> {
 	/** True when a readable record is stored under the key of `record`. */
 	isStored(record: Item): boolean;
 	findLatest(ownerId: string): Item | null;
+	/** Includes the keys of unreadable records. */
+	findLatestKey(ownerId: string): RecordKey | null;
 	/** Finds the record whose `sortKey` ends with `id`. */
 	findById(ownerId: string, id: string): Item | null;
 	/** Newest first. With `isLastRecord`, it stops after the first match and reads no older record. */
@@ -47,16 +52,18 @@ export interface Repository<Item> {
 	/** The records of every owner, each owner's newest first, uncached. */
 	streamAll(): Iterable<Item>;
 	count(ownerId: string): number;
+	countRetained(): number;
 	/** The number of unreadable records that queries have encountered so far. */
 	countUnreadable(): number;
 }
 
 export function createRepository<Item>(
 	{ name, schema, getKey, areKeysCached = true }: RepositoryDefinition<Item>,
-	{ keyValueStore, storageKeys, isOwnerRemoved, onChange, onWriteFailure }: RepositoryDependencies,
+	{ keyValueStore, storageKeys, isOwnerRemoved, onChange, onWriteSuccess, onWriteFailure }: RepositoryDependencies,
 ): Repository<Item> {
 	const keyIndex = areKeysCached ? createKeyIndex(name, storageKeys) : createUncachedKeyIndex(name, keyValueStore);
 	const recordCache = new Map<string, Item | null>();
+	const retainedRecords = new Map<string, Item>();
 	const unreadableKeys = new Set<string>();
 
 	function readRecord(key: RecordKey): Item | null {
@@ -71,7 +78,7 @@ export function createRepository<Item>(
 	function readCachedRecord(key: RecordKey): Item | null {
 		const storageKey = formatStorageKey(name, key);
 		if (!recordCache.has(storageKey)) recordCache.set(storageKey, readRecord(key));
-		return recordCache.get(storageKey) ?? null;
+		return retainedRecords.get(storageKey) ?? recordCache.get(storageKey) ?? null;
 	}
 
 	function listRecords(ownerId: string, isLastRecord?: (record: Item) => boolean): Item[] {
@@ -95,7 +102,8 @@ export function createRepository<Item>(
 
 	function* streamRecords(keys: RecordKey[]): Iterable<Item> {
 		for (const key of keys) {
-			const record = recordCache.get(formatStorageKey(name, key)) ?? readRecord(key);
+			const storageKey = formatStorageKey(name, key);
+			const record = retainedRecords.get(storageKey) ?? recordCache.get(storageKey) ?? readRecord(key);
 			if (record !== null) yield record;
 		}
 	}
@@ -107,13 +115,34 @@ export function createRepository<Item>(
 		keyValueStore.set(formatStorageKey(`unreadable.${Date.now()}.${name}`, key), text);
 	}
 
+	function evictRecord(storageKey: string): void {
+		recordCache.delete(storageKey);
+		retainedRecords.delete(storageKey);
+		unreadableKeys.delete(storageKey);
+	}
+
+	function writeRecord(record: Item): boolean {
+		const key = getKey(record);
+		const storageKey = formatStorageKey(name, key);
+		const text = serializeRecord(record, schema);
+		try {
+			preserveUnreadableValue(key);
+			keyValueStore.set(storageKey, text);
+		} catch {
+			return false;
+		}
+		keyIndex.addKey(key);
+		evictRecord(storageKey);
+		onChange();
+		return true;
+	}
+
 	function removeKeys(keys: RecordKey[]): void {
 		for (const key of keys) {
 			const storageKey = formatStorageKey(name, key);
 			keyValueStore.remove(storageKey);
 			keyIndex.removeKey(key);
-			recordCache.delete(storageKey);
-			unreadableKeys.delete(storageKey);
+			evictRecord(storageKey);
 		}
 		onChange();
 	}
@@ -121,29 +150,23 @@ export function createRepository<Item>(
 	return {
 		schema,
 		save: (record) => {
-			const key = getKey(record);
-			if (isOwnerRemoved(key.ownerId)) return true;
-			const storageKey = formatStorageKey(name, key);
-			const text = serializeRecord(record, schema);
-			try {
-				preserveUnreadableValue(key);
-				keyValueStore.set(storageKey, text);
-			} catch {
-				onWriteFailure();
-				return false;
-			}
-			keyIndex.addKey(key);
-			recordCache.delete(storageKey);
-			unreadableKeys.delete(storageKey);
-			onChange();
-			return true;
+			if (isOwnerRemoved(getKey(record).ownerId)) return true;
+			const isSaved = writeRecord(record);
+			if (isSaved) onWriteSuccess();
+			else onWriteFailure();
+			return isSaved;
 		},
 		retainInMemory: (record) => {
 			const key = getKey(record);
 			if (isOwnerRemoved(key.ownerId)) return;
 			keyIndex.addKey(key);
-			recordCache.set(formatStorageKey(name, key), record);
+			retainedRecords.set(formatStorageKey(name, key), record);
 			onChange();
+		},
+		saveRetained: () => {
+			for (const record of retainedRecords.values()) {
+				if (!writeRecord(record)) return;
+			}
 		},
 		remove: (record) => removeKeys([getKey(record)]),
 		removeByOwner: (ownerId, sortKeyPrefix) => removeKeys(listKeysByPrefix(ownerId, sortKeyPrefix)),
@@ -154,6 +177,7 @@ export function createRepository<Item>(
 		},
 		isStored: (record) => readRecord(getKey(record)) !== null,
 		findLatest: (ownerId) => listRecords(ownerId, () => true)[0] ?? null,
+		findLatestKey: (ownerId) => keyIndex.listKeys(ownerId).at(-1) ?? null,
 		findById: (ownerId, id) => {
 			const key = keyIndex.listKeys(ownerId).find(({ sortKey }) => sortKey.endsWith(id));
 			return key ? readCachedRecord(key) : null;
@@ -163,6 +187,7 @@ export function createRepository<Item>(
 		stream: (ownerId, sortKeyPrefix) => streamRecords(listKeysByPrefix(ownerId, sortKeyPrefix)),
 		streamAll: () => streamRecords(listAllKeys().reverse()),
 		count: (ownerId) => keyIndex.listKeys(ownerId).length,
+		countRetained: () => retainedRecords.size,
 		countUnreadable: () => unreadableKeys.size,
 	};
 }

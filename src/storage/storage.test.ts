@@ -99,6 +99,57 @@ it("keeps the records of other owners when one is removed", () => {
 	expect(getEntries()).toEqual(expectedEntries);
 });
 
+describe("a retained record", () => {
+	const scan = buildCodeScan({ vehicleId: vehicle.id });
+
+	function createFixtureWithRetainedScan() {
+		const fixture = createStorageFixture();
+		fixture.storage.codeScans.retainInMemory(scan);
+		return fixture;
+	}
+
+	it.each([
+		["the next successful write", (storage) => storage.vehicles.save(vehicle)],
+		["saveRetained", (storage) => storage.saveRetained()],
+	])("is saved by %s", (_description, triggerRetry) => {
+		const { storage, reopenStorage } = createFixtureWithRetainedScan();
+
+		triggerRetry(storage);
+
+		expect(reopenStorage().codeScans.listAll()).toEqual([scan]);
+		expect(storage.hasRetainedRecords()).toBe(false);
+	});
+
+	it("stays retained, with no failure notification, when the retry fails", () => {
+		const { storage, limitWrites } = createFixtureWithRetainedScan();
+		const handleWriteFailure = jest.fn();
+		storage.onWriteFailure(handleWriteFailure);
+		limitWrites(0);
+
+		storage.saveRetained();
+
+		expect(storage.hasRetainedRecords()).toBe(true);
+		expect(handleWriteFailure).not.toHaveBeenCalled();
+	});
+
+	it("does not overwrite a later version of itself", () => {
+		const { storage, reopenStorage } = createFixtureWithRetainedScan();
+
+		storage.codeScans.save({ ...scan, status: "cancelled" });
+
+		expect(reopenStorage().codeScans.listAll()).toMatchObject([{ status: "cancelled" }]);
+	});
+
+	it("is not saved after its removal", () => {
+		const { storage, getEntries } = createFixtureWithRetainedScan();
+		storage.codeScans.remove(scan);
+
+		storage.saveRetained();
+
+		expect(getEntries()).toEqual({});
+	});
+});
+
 describe("batchChanges", () => {
 	it("merges the notifications of nested batches", () => {
 		const { storage } = createStorageFixture();

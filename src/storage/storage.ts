@@ -11,6 +11,10 @@ export interface Storage extends Repositories {
 	removeOwner(ownerId: string): void;
 	clearAll(): void;
 	countUnreadable(): number;
+	/** Retries the write of every retained record. Each successful save also calls it. */
+	saveRetained(): void;
+	/** Ignores the adapter log, which retains its batches for a time even when the disk has space again. */
+	hasRetainedRecords(): boolean;
 	/** Runs the synchronous `action`, then notifies the `onChange` listeners at most once. */
 	batchChanges<Result>(action: () => Result): Result;
 	/** Both subscriptions return a function that removes `listener`. */
@@ -33,9 +37,22 @@ export function createStorage(keyValueStore: KeyValueStore): Storage {
 		storageKeys: keyValueStore.getAllKeys(),
 		isOwnerRemoved: (ownerId) => removedOwnerIds.has(ownerId),
 		onChange: changes.notifyChange,
+		onWriteSuccess: saveRetained,
 		onWriteFailure: writeFailures.emit,
 	});
 	const repositoryList: Repository<unknown>[] = Object.values(repositories);
+
+	function saveRetained(): void {
+		changes.batchChanges(() => {
+			for (const repository of repositoryList) repository.saveRetained();
+		});
+	}
+
+	function hasRetainedRecords(): boolean {
+		return repositoryList.some(
+			(repository) => repository !== repositories.logBatches && repository.countRetained() > 0,
+		);
+	}
 
 	/** Enables writes for a removed owner again, after a restore or when a new vehicle has the same VIN pattern. */
 	function saveVehicle(vehicle: Vehicle): boolean {
@@ -65,6 +82,8 @@ export function createStorage(keyValueStore: KeyValueStore): Storage {
 		removeOwner: (ownerId) => changes.batchChanges(() => removeOwner(ownerId)),
 		clearAll: () => changes.batchChanges(clearAll),
 		countUnreadable: () => repositoryList.reduce((total, repository) => total + repository.countUnreadable(), 0),
+		saveRetained,
+		hasRetainedRecords,
 		batchChanges: changes.batchChanges,
 		onChange: changes.subscribe,
 		onWriteFailure: writeFailures.subscribe,

@@ -2,6 +2,7 @@ import { LINES_PER_BATCH, MAX_LOG_LINE_COUNT } from "@/domain/adapterLog/logBatc
 import { createEmitter } from "@/lib/emitter";
 import { createStorage } from "@/storage/storage";
 import { buildLogLines, listLogLines, saveLogLines } from "@/test/adapterLogBuilders";
+import { buildVehicle } from "@/test/builders";
 import { settleWithFakeTimers } from "@/test/settleWithFakeTimers";
 import { createTestContext } from "@/test/testContext";
 import { createAdapterLog } from "./adapterLog";
@@ -9,7 +10,12 @@ import { createAppContext } from "./appContext";
 
 jest.useFakeTimers();
 
-const seedFullLog = (storage) => saveLogLines(storage, buildLogLines(MAX_LOG_LINE_COUNT));
+const OTHER_VEHICLE = buildVehicle();
+
+function seedFullLog(storage) {
+	storage.vehicles.save(OTHER_VEHICLE);
+	saveLogLines(storage, buildLogLines(MAX_LOG_LINE_COUNT), OTHER_VEHICLE.id);
+}
 
 /** A log whose traffic and active vehicle the test supplies. */
 function createTestLog(options) {
@@ -144,7 +150,8 @@ describe("deletion", () => {
 
 	it("leaves no saved, buffered or later line of a deleted vehicle", () => {
 		const { context, vehicle, emitLine, emitLines, listTexts } = createTestLog();
-		emitLine("ATZ", null);
+		context.vehicleStore.saveVehicle(OTHER_VEHICLE);
+		emitLine("ATZ", OTHER_VEHICLE.id);
 		emitLines(LINES_PER_BATCH + 1);
 
 		context.vehicleStore.deleteVehicle(vehicle);
@@ -152,6 +159,16 @@ describe("deletion", () => {
 		jest.runAllTimers();
 
 		expect(listTexts()).toEqual(["ATZ"]);
+	});
+
+	it("removes the lines without an owner when a vehicle is deleted", () => {
+		const { context, vehicle, adapterLog, emitLine, listTexts } = createTestLog();
+		emitLine("0902", null);
+		adapterLog.flushLog();
+
+		context.vehicleStore.deleteVehicle(vehicle);
+
+		expect(listTexts()).toEqual([]);
 	});
 });
 

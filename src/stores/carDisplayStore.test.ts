@@ -77,6 +77,19 @@ it.each([
 	expect(showRows).not.toHaveBeenCalled();
 });
 
+it.each(["Engine", "Emissions test"])("shows %s as not known when the latest scan is unreadable", async (title) => {
+	const seed = (storage, { id }) =>
+		storage.codeScans.save(buildCodeScan({ vehicleId: id, startedAt: "2026-01-01T09:00:00.000Z" }));
+	const { services, controls, keyValueStore, vehicle } = createTestServices({ scenario: "misfire", seed });
+	keyValueStore.set(`codeScan/${vehicle.id}/2026-02-01T09:00:00.000Z_1`, "{");
+	controls.setHeadUnitConnected(true);
+
+	startHeadlessCarDisplay(services);
+	await flushPromises();
+
+	expect(controls.getHeadUnitRows()).toContainEqual({ title, text: expect.stringMatching(/^Not known/) });
+});
+
 it("shows the stored results when the car starts the app without its screens", async () => {
 	const { services, controls } = createTestServices({ scenario: "misfire", seed: saveFaultScan });
 	controls.setHeadUnitConnected(true);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
+import { APP_OWNER_ID } from "@/storage/repositories";
 import type { Storage } from "@/storage/storage";
 
 interface VehicleState {
@@ -41,6 +42,8 @@ export function createVehicleStore(storage: Storage): VehicleStore {
 		},
 		deleteVehicle: (vehicle) => {
 			storage.removeOwner(vehicle.id);
+			// Traffic from before a vehicle was chosen, such as a VIN read, can be from this one.
+			storage.logBatches.removeByOwner(APP_OWNER_ID);
 			releaseVinPattern(vehicle.vinPattern);
 		},
 	};

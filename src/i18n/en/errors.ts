@@ -2,6 +2,10 @@ export const errors = {
 	saveFailed: "Couldn't save. Free some space on your phone and try again. What was already saved is safe.",
 	shareFailed: "Couldn't share. Your phone may have no app for it, or no free space.",
 	copyFailed: "Couldn't copy the text.",
+	unsaved: {
+		title: "Not saved yet",
+		message: "Your phone is out of space. Free some before you close Telltale, or your latest results will be lost.",
+	},
 	unreadable: {
 		title_one: "1 saved item can't be opened",
 		title_other: "{{count}} saved items can't be opened",
