@@ -28,6 +28,12 @@ describe("watching", () => {
 		expect(screen.getByRole("button", { name: "Long fuel trim" })).toHaveTextContent(/\+1\d\.\d%High: running lean$/);
 	});
 
+	it("names the vehicle", async () => {
+		await openLiveData();
+
+		expect(screen.getByText("Daily")).toBeOnTheScreen();
+	});
+
 	it("does not render the screen again for a sample", async () => {
 		await openLiveData();
 		const getScreenProps = () => screen.UNSAFE_getAllByType(Screen).at(-1).props;

@@ -13,7 +13,9 @@ import { Screen } from "@/components/ui/Screen";
 import { Footnote } from "@/components/ui/Section";
 import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import { CHARTED_SENSOR_COUNT } from "@/domain/liveData/sensorSelection";
+import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
+import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
 import { findSensor } from "@/obd/j1979/sensorTable";
 import { useAppContext, useVehicle } from "@/stores/hooks";
@@ -31,8 +33,9 @@ import { useLiveData } from "./hooks/useLiveData";
 export function LiveDataScreen({ navigation, route }: StackScreenProps<"LiveData">): ReactNode {
 	const { vehicleId, code } = route.params;
 	const { liveData } = useAppContext();
-	const vehicle = useVehicle(vehicleId);
 	const state = useLiveData(vehicleId, code);
+	// While connecting, the user can identify the car as another vehicle.
+	const vehicle = useVehicle(state.phase === "open" ? state.vehicleId : vehicleId);
 	useScreenAwake();
 
 	const restartLiveData = (): void => void liveData.openLiveData(vehicleId, code);
@@ -71,7 +74,7 @@ export function LiveDataScreen({ navigation, route }: StackScreenProps<"LiveData
 	return (
 		<Screen
 			{...header}
-			overline={state.code ? t("liveData.codeOverline", { code: state.code }) : undefined}
+			overline={joinSummary([getVehicleName(vehicle), state.code && t("liveData.codeOverline", { code: state.code })])}
 			headerRight={
 				<RoundButton
 					icon={SlidersHorizontal}

@@ -4,6 +4,17 @@ import { openModules, runModuleScan } from "@/test/moduleScreenDriver";
 import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 import { SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
 
+it("names the vehicle", async () => {
+	await renderApp({
+		scenario: "misfire",
+		seed: (storage, { id }) => storage.moduleScans.save(buildModuleScan({ vehicleId: id })),
+	});
+
+	await openModules();
+
+	expect(screen.getByText(/^Daily · 1 of 7 read/)).toBeOnTheScreen();
+});
+
 it("shows a refusal's explanation and raw replies behind its row", async () => {
 	await renderApp({ scenario: "misfire" });
 	await openModules();

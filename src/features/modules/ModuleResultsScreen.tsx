@@ -15,6 +15,7 @@ import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { buildModuleScanDocument } from "@/domain/modules/moduleDocuments";
 import { isModuleScanFinished, type ModuleScanMode } from "@/domain/modules/moduleScan";
 import { describeFailingModules, describeModuleCodes, describeReadCount } from "@/domain/modules/moduleText";
+import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
@@ -67,6 +68,7 @@ export function ModuleResultsScreen({ navigation, route }: StackScreenProps<"Mod
 	return (
 		<Screen
 			overline={joinSummary([
+				getVehicleName(vehicle),
 				describeReadCount(reading),
 				t("modules.readOnly"),
 				formatRelativeDateTime(scan.startedAt, currentDate),

@@ -10,7 +10,6 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import type { ScreenTitleProps } from "@/components/ui/ScreenTitle";
-import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import type { StopReason } from "@/domain/modules/moduleScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -41,7 +40,6 @@ export function ModuleScanScreen({ navigation, route }: StackScreenProps<"Module
 			createModuleScanStore(context, { mode, onAddress: setProgress, onBlocked: setBlockReason }),
 		onFinish: (scan) => navigation.popTo("ModuleResults", { vehicleId: scan.vehicleId }),
 	});
-	useScreenAwake();
 
 	function retryScan(): void {
 		setProgress(null);

@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
 	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: 5, paddingVertical: 1 },
 	// The gap groups each command with its response.
 	command: { paddingTop: 8 },
-	text: { flexGrow: 1, flexBasis: "50%" },
+	// Yoga ignores `flexBasis` when a row's only flexible child can both grow and shrink.
+	text: { flexGrow: 1, flexShrink: 0, flexBasis: "50%" },
 });
