@@ -3,6 +3,8 @@ import { createClearDriver, settleOperations } from "@/test/clearDriver";
 import { overrideEngineEcu, SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
 
 const CLEAR_PATTERN = /^04$/;
+/** The last command before service 04. */
+const LAST_SETTING_PATTERN = /^ATSTFF$/;
 const REFUSAL = { clearRefusalCode: 0x22 };
 
 beforeEach(() => jest.useFakeTimers());
@@ -53,6 +55,39 @@ describe("service 04", () => {
 		await settleOperations();
 
 		expect(clearRequests).toEqual([]);
+	});
+
+	it("is not sent when an engine start resets the adapter after the last checks", async () => {
+		const { store, simulator, clearRequests, clearCodes } = createClearDriver();
+		simulator.onCommand((command) => command.match(LAST_SETTING_PATTERN) && simulator.vehicle.setEngineRunning(true));
+		simulator.injectFault({ kind: "lowVoltageReset", commandPattern: LAST_SETTING_PATTERN });
+
+		await clearCodes();
+
+		expect(clearRequests).toEqual([]);
+		expect(store.getState()).toMatchObject({ phase: "confirming", conditions: "engineRunning" });
+	});
+
+	it("leaves no record when the last checks expire before it is sent", async () => {
+		const { simulator, prepareClear, confirmClear, findLatestClear } = createClearDriver();
+		await prepareClear();
+		await jest.advanceTimersByTimeAsync(500);
+		simulator.injectFault({ kind: "late", delayMs: 2900, commandPattern: /^010C/ });
+		simulator.injectFault({ kind: "late", delayMs: 2900, commandPattern: LAST_SETTING_PATTERN });
+
+		await confirmClear();
+
+		expect(findLatestClear()).toBeNull();
+	});
+
+	it("is sent when one VIN response is truncated during the last checks", async () => {
+		const { simulator, clearRequests, prepareClear, confirmClear } = createClearDriver();
+		await prepareClear();
+		simulator.injectFault({ kind: "truncated", commandPattern: /^0902/ });
+
+		await confirmClear();
+
+		expect(clearRequests).toHaveLength(1);
 	});
 
 	it("leaves no record when the connection is lost during the last checks", async () => {
@@ -119,6 +154,15 @@ describe("the outcome", () => {
 		await clearCodes();
 
 		expect(getClearOutcome(findLatestClear())).toBe("cleared");
+	});
+
+	it("does not replace the cancelled state with its verification", async () => {
+		const { store, simulator, clearCodes } = createClearDriver();
+		simulator.onCommand((command) => command === "04" && store.cancelClear());
+
+		await clearCodes();
+
+		expect(store.getState().phase).toBe("cancelled");
 	});
 
 	it("is settled by the next complete scan when it was unknown", async () => {

@@ -44,7 +44,11 @@ export async function requestClear(
 				return clearRecords.save(record);
 			},
 		});
-		if (attempt.status !== "sent") return attempt;
+		if (attempt.status !== "sent") {
+			// The checks can expire after `recordAttempt`.
+			clearRecords.remove(record);
+			return attempt;
+		}
 		saveOrRetain(clearRecords, { ...record, ecuResponses: attempt.ecuResponses });
 		onSent();
 		await verifyClear(context, target);

@@ -115,7 +115,9 @@ export function createClearStore(context: AppContext, vehicleId: string): ClearS
 
 	async function sendClear(target: ClearTarget, signal: AbortSignal): Promise<ClearState> {
 		store.setState({ phase: "clearing" }, true);
-		const onSent = (): void => store.setState({ phase: "verifying" }, true);
+		const onSent = (): void => {
+			if (!signal.aborted) store.setState({ phase: "verifying" }, true);
+		};
 		const result = await requestClear(context, target, { signal, onSent });
 		if (result.status === "conditionsNotMet") return pollConditions(target, result.conditions, signal);
 		if (result.status === "blocked") return { phase: "blocked", blocker: result.blocker, scannedVehicleId: vehicleId };

@@ -21,7 +21,8 @@ export async function applySetting(connection: ElmConnection, prefix: string, va
 	const { settings } = connection.state;
 	const current = settings.get(prefix);
 	if (current?.value === value) return current.isAccepted;
-	const isAccepted = await sendSetting(connection, prefix + value);
+	// A command that the link damaged also gets "?", so a rejection is confirmed before it is cached.
+	const isAccepted = (await sendSetting(connection, prefix + value)) || (await sendSetting(connection, prefix + value));
 	settings.set(prefix, { value, isAccepted });
 	return isAccepted;
 }

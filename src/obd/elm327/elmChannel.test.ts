@@ -156,3 +156,12 @@ describe("module requests", () => {
 		expect(response.messages).toMatchObject([{ address: "7E8" }]);
 	});
 });
+
+it("addresses a module after the adapter has rejected ATSH once", async () => {
+	const { simulator, requestModule } = await openChannel();
+	simulator.injectFault({ kind: "errorMessage", message: "?", commandPattern: /^ATSH/ });
+
+	const { error } = await requestModule("3E00");
+
+	expect(error).toBeNull();
+});

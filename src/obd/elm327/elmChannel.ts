@@ -14,14 +14,20 @@ const K_LINE_TIMEOUT_MS = 10_000;
 const PROTOCOL_SEARCH_TIMEOUT_MS = 30_000;
 
 /**
+ * Evaluated just before a request is written, because the settings and recoveries that precede it can outlast the
+ * caller's safety check. If it returns false, the response has the error "notSent".
+ */
+type SendCondition = () => boolean;
+
+/**
  * The adapter as one queue job sees it. Each request first sends whichever settings it needs, after a reset too.
  * A failed request resolves with `error` set. Only a lost link, a dead adapter or a forbidden command rejects.
  */
 export interface ElmChannel {
 	/** Sends `request` to all emissions ECUs. `responseWait` defaults to "adaptive". */
-	requestObd(request: string, responseWait?: ResponseWait): Promise<ElmResponse>;
+	requestObd(request: string, responseWait?: ResponseWait, canSend?: SendCondition): Promise<ElmResponse>;
 	/** Sends `request` to one module. If the adapter cannot address it, sends nothing and reports "unknownCommand". */
-	requestModule(request: string, target: ModuleTarget): Promise<ElmResponse>;
+	requestModule(request: string, target: ModuleTarget, canSend?: SendCondition): Promise<ElmResponse>;
 	/** Removes the settings of `requestModule`, also after a cancel. `requestObd` does this by itself. */
 	restoreObdSettings(): Promise<void>;
 	/** Runs the adapter's automatic search. Returns null when it finds no protocol. */
@@ -30,6 +36,10 @@ export interface ElmChannel {
 	selectProtocol(protocol: Protocol): void;
 	/** Ends the bus session, so that the next request starts a new one. */
 	closeBusSession(): Promise<void>;
+	/** Returns the `performance.now()` time of the latest command. A late response describes the car at that time. */
+	getLastSendTimeMs(): number;
+	/** Returns how often the adapter has been initialised again after a reset or a loss of synchronisation. */
+	getRecoveryCount(): number;
 }
 
 export function createElmChannel(connection: ElmConnection, runWithRecovery: RunWithRecovery): ElmChannel {
@@ -58,11 +68,13 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 		if (connection.state.header.kind !== "unverified") return true;
 		const { messages, error } = await exchangeObd(SUPPORTED_PIDS_REQUEST, protocol);
 		if (!connection.state.isSynchronized) throw new DesynchronizedError(`Formatting check failed with error=${error}`);
-		if (messages.length > 0) connection.state.header = { kind: "functional" };
-		return messages.length > 0;
+		// If the link damaged the first `ATCAF1`, formatting can still be off, and then no ECU responds.
+		const isFormattingOn = messages.length > 0 || (await sendSetting(connection, "ATCAF1"));
+		if (isFormattingOn) connection.state.header = { kind: "functional" };
+		return isFormattingOn;
 	}
 
-	function sendObdRequest(request: string, responseWait: ResponseWait): Promise<ElmResponse> {
+	function sendObdRequest(request: string, responseWait: ResponseWait, canSend?: SendCondition): Promise<ElmResponse> {
 		const protocol = getSelectedProtocol();
 		// The gaps between K-line and J1850 messages vary too much for the shortest wait.
 		const wait = responseWait === "shortest" && !isCanProtocol(protocol) ? "adaptive" : responseWait;
@@ -70,33 +82,39 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 			await removeModuleSettings();
 			await applyTiming(connection, RESPONSE_TIMINGS[wait]);
 			if (!(await verifyFormatting(protocol))) return createUnsentResponse("unableToConnect");
+			if (canSend && !canSend()) return createUnsentResponse("notSent");
 			return exchangeObd(request, protocol);
 		});
 	}
 
-	async function sendClearRequest(): Promise<ElmResponse> {
-		const response = await sendObdRequest(CLEAR_CODES_REQUEST, "longest");
+	async function sendClearRequest(canSend?: SendCondition): Promise<ElmResponse> {
+		const response = await sendObdRequest(CLEAR_CODES_REQUEST, "longest", canSend);
 		// A stray carriage return repeats the adapter's last command, so `ATI` takes that position.
 		await runWithRecovery(() => readVersion(connection));
 		return response;
 	}
 
-	async function requestObd(request: string, responseWait: ResponseWait = "adaptive"): Promise<ElmResponse> {
+	async function requestObd(
+		request: string,
+		responseWait: ResponseWait = "adaptive",
+		canSend?: SendCondition,
+	): Promise<ElmResponse> {
 		assertRequestAllowed(request, { kind: "functional" });
-		if (request === CLEAR_CODES_REQUEST) return sendClearRequest();
-		const response = await sendObdRequest(request, responseWait);
+		if (request === CLEAR_CODES_REQUEST) return sendClearRequest(canSend);
+		const response = await sendObdRequest(request, responseWait, canSend);
 		// Chips before v2.1 do not extend their wait for response pending.
 		const needsLongerWait = response.isPending && response.error !== "timeout";
-		return needsLongerWait ? sendObdRequest(request, "longest") : response;
+		return needsLongerWait ? sendObdRequest(request, "longest", canSend) : response;
 	}
 
-	async function requestModule(request: string, target: ModuleTarget): Promise<ElmResponse> {
+	async function requestModule(request: string, target: ModuleTarget, canSend?: SendCondition): Promise<ElmResponse> {
 		assertRequestAllowed(request, { kind: "module", requestId: target.requestId });
 		const obdProtocol = getSelectedProtocol();
 		const protocol = getModuleProtocol(obdProtocol, target.requestId);
 		return runWithRecovery(async () => {
 			if (!(await verifyFormatting(obdProtocol))) return createUnsentResponse("unableToConnect");
 			if (!(await applyModuleTarget(connection, protocol, target))) return createUnsentResponse("unknownCommand");
+			if (canSend && !canSend()) return createUnsentResponse("notSent");
 			return connection.exchange(request, { protocol });
 		});
 	}
@@ -129,6 +147,8 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 		closeBusSession: async () => {
 			await runWithRecovery(() => sendSetting(connection, "ATPC"));
 		},
+		getLastSendTimeMs: () => connection.lastSendTimeMs,
+		getRecoveryCount: () => connection.recoveryCount,
 	};
 }
 

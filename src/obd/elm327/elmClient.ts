@@ -80,8 +80,8 @@ async function runUnlessAborted<Result>(action: () => Promise<Result>, signal?: 
 function bindSignal(channel: ElmChannel, signal?: AbortSignal): ElmChannel {
 	return {
 		...channel,
-		requestObd: (request, responseWait) => runUnlessAborted(() => channel.requestObd(request, responseWait), signal),
-		requestModule: (request, target) => runUnlessAborted(() => channel.requestModule(request, target), signal),
+		requestObd: (...parameters) => runUnlessAborted(() => channel.requestObd(...parameters), signal),
+		requestModule: (...parameters) => runUnlessAborted(() => channel.requestModule(...parameters), signal),
 		searchProtocol: () => runUnlessAborted(channel.searchProtocol, signal),
 	};
 }

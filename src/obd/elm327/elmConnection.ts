@@ -54,6 +54,9 @@ interface ExchangeOptions {
 
 export interface ElmConnection {
 	state: AdapterState;
+	/** The `performance.now()` time of the latest command. */
+	lastSendTimeMs: number;
+	recoveryCount: number;
 	/** The only caller of `transport.send`: applies the allowlist, logs, and detects a loss of synchronisation. */
 	exchange(command: string, options?: ExchangeOptions): Promise<ElmResponse>;
 }
@@ -73,7 +76,7 @@ export function createElmConnection(
 	transport: AdapterTransport,
 	onTraffic: (line: TrafficLine) => void,
 ): ElmConnection {
-	const connection: ElmConnection = { state: createAdapterState(), exchange };
+	const connection: ElmConnection = { state: createAdapterState(), lastSendTimeMs: 0, recoveryCount: 0, exchange };
 
 	function logReceivedLines(maskedLines: string[]): void {
 		for (const text of maskedLines) onTraffic({ direction: "rx", text });
@@ -100,6 +103,7 @@ export function createElmConnection(
 		const { state } = connection;
 		assertCommandAllowed(command, state.isSynchronized ? state.header : { kind: "unknown" });
 		onTraffic({ direction: "tx", text: command });
+		connection.lastSendTimeMs = performance.now();
 		const { text, hasTimedOut } = await sendCommand(command, options);
 		const response = parseElmResponse(command, text, options.protocol ?? null);
 		logReceivedLines(splitLines(response.text));

@@ -11,7 +11,8 @@ const PROGRESS_PREFIX = /^(SEARCHING|BUS ?INIT:?)?[ .]*(OK)?/i;
 const HEX_DIGIT = /[0-9A-F]/i;
 const BANNER_COMMANDS = ["ATZ", "ATWS", "ATD", "ATI"];
 
-export type ResponseError = AdapterError | "timeout" | "emptyResponse" | "incompleteResponse" | "negativeResponse";
+export type ResponseError =
+	AdapterError | "notSent" | "timeout" | "emptyResponse" | "incompleteResponse" | "negativeResponse";
 
 export interface NegativeResponse {
 	address: string;

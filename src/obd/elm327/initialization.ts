@@ -12,6 +12,7 @@ export type RunWithRecovery = <Result>(action: () => Promise<Result>) => Promise
 
 export function createRecovery(connection: ElmConnection, transport: AdapterTransport): RunWithRecovery {
 	async function recoverAdapter(): Promise<void> {
+		connection.recoveryCount++;
 		await transport.abortRequest();
 		connection.state = createAdapterState();
 		// The banner proves that responses match commands again.
@@ -20,18 +21,15 @@ export function createRecovery(connection: ElmConnection, transport: AdapterTran
 	}
 
 	return async (action) => {
-		let recoveryCount = 0;
+		const recoveryCountLimit = connection.recoveryCount + MAX_RECOVERY_COUNT;
 		while (true) {
 			try {
-				if (!connection.state.isSynchronized) {
-					recoveryCount++;
-					await recoverAdapter();
-				}
+				if (!connection.state.isSynchronized) await recoverAdapter();
 				return await action();
 			} catch (error) {
 				if (!(error instanceof DesynchronizedError)) throw error;
 				connection.state.isSynchronized = false;
-				if (recoveryCount === MAX_RECOVERY_COUNT) throw error;
+				if (connection.recoveryCount === recoveryCountLimit) throw error;
 			}
 		}
 	};

@@ -40,7 +40,7 @@ async function confirmProfile(channel: ElmChannel, profile: VehicleProfile): Pro
 }
 
 /** Returns null only for a car that still responds. Many cars before 2005 report no VIN. */
-async function readVinPattern(channel: ElmChannel): Promise<string | null> {
+export async function readVinPattern(channel: ElmChannel): Promise<string | null> {
 	const vinPattern = (await requestVinPattern(channel, "full")) ?? (await requestVinPattern(channel, "full"));
 	if (vinPattern === null) await confirmVehicleResponds(channel);
 	return vinPattern;

@@ -1,6 +1,6 @@
 import type { ModuleIdentity, ModuleOutcome, ModuleResult, ReadRequest } from "@/domain/modules/moduleScan";
-import type { ElmChannel } from "../elm327/elmChannel";
 import type { ElmResponse } from "../elm327/elmResponse";
+import type { ModuleTarget } from "../elm327/moduleTarget";
 import { buildModuleTarget } from "./canIds";
 import type { MakeTable } from "./makeTables";
 import type { CodeFormat } from "./moduleCodes";
@@ -28,7 +28,7 @@ const WRONG_REQUEST_CODES: (number | null)[] = [
 const RETRY_WAIT_MS = 1020;
 const MAX_BUSY_RETRY_COUNT = 2;
 
-export type RequestModule = ElmChannel["requestModule"];
+export type RequestModule = (request: string, target: ModuleTarget) => Promise<ElmResponse>;
 
 type ReadAttempt = Pick<ModuleResult, "outcome" | "negativeResponseCode" | "codes">;
 

@@ -10,6 +10,7 @@ import { ScanStoppedError } from "./scanStop";
 import { createSpeedGuard, type SpeedGuard } from "./speedGuard";
 
 const TIME_LIMIT_MS = 90_000;
+const MAX_SEND_ATTEMPT_COUNT = 3;
 
 export interface AddressProgress {
 	isSearching: boolean;
@@ -70,16 +71,24 @@ export async function scanModules(session: VehicleSession, options: ScanModulesO
 	}
 }
 
-/** Every module request of a scan goes through this, so none is sent after a speed check has become due. */
+/** Every module request of a scan goes through this, so none is sent after a speed check has expired. */
 function createGuardedRequest(channel: ElmChannel, speedGuard: SpeedGuard, recorder: ReadingRecorder): RequestModule {
 	return async (request, target) => {
-		if (speedGuard.isRecheckDue()) {
-			await speedGuard.recheckSpeed();
-			recorder.commitSearchedIds();
+		for (let attempt = 0; attempt < MAX_SEND_ATTEMPT_COUNT; attempt++) {
+			if (speedGuard.isRecheckDue()) {
+				await speedGuard.recheckSpeed();
+				recorder.commitSearchedIds();
+			}
+			const response = await channel.requestModule(request, target, speedGuard.isCheckValid);
+			if (response.error === "notSent") continue;
+			recorder.recordExchange({
+				requestId: target.requestId,
+				request,
+				response: response.text || `(${response.error})`,
+			});
+			return response;
 		}
-		const response = await channel.requestModule(request, target);
-		recorder.recordExchange({ requestId: target.requestId, request, response: response.text || `(${response.error})` });
-		return response;
+		throw new ScanStoppedError("speedUnknown");
 	};
 }
 

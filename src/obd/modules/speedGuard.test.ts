@@ -5,11 +5,12 @@ jest.useFakeTimers();
 
 const BLE = { latencyProfile: "ble30" };
 
-async function recordRequestTimes(scenario) {
+async function recordRequestTimes(scenario, faults = []) {
 	const { runScan, simulator } = await openModuleSession(scenario, BLE);
 	const speedTimesMs = [];
 	const moduleTimesMs = [];
 	simulator.onBusRequest(({ data }) => (data === "010D" ? speedTimesMs : moduleTimesMs).push(Date.now()));
+	faults.forEach(simulator.injectFault);
 	await runScan();
 	return { speedTimesMs, moduleTimesMs };
 }
@@ -29,6 +30,15 @@ it.each([
 
 	const intervalsMs = speedTimesMs.slice(1).map((timeMs, index) => timeMs - speedTimesMs[index]);
 	expect(Math.max(...intervalsMs)).toBeLessThanOrEqual(5000);
+});
+
+it("checks the speed again when recoveries delay a module request by over 5 s", async () => {
+	const faults = [0, 1].map((commandIndex) => ({ kind: "noResponse", commandPattern: /^ATSH/, commandIndex }));
+
+	const { speedTimesMs, moduleTimesMs } = await recordRequestTimes(SCENARIOS.healthy, faults);
+
+	const checkTimeMs = speedTimesMs.findLast((timeMs) => timeMs < moduleTimesMs[0]);
+	expect(moduleTimesMs[0] - checkTimeMs).toBeLessThanOrEqual(5000);
 });
 
 it.each([

@@ -13,7 +13,8 @@ const INVALID_SPEED = 0xff;
 const STANDSTILL_DURATION_MS = 3000;
 const SAMPLE_INTERVAL_MS = 250;
 const MAX_ATTEMPT_COUNT = 3;
-/** Leaves time for one more module request, so that two checks are at most 5 s apart. */
+const MAX_CHECK_AGE_MS = 5000;
+/** Leaves time for one more module request within `MAX_CHECK_AGE_MS`. */
 const RECHECK_AFTER_MS = 3500;
 
 /** Both checks throw `ScanStoppedError` unless the car reports a speed of 0. */
@@ -22,6 +23,8 @@ export interface SpeedGuard {
 	waitForStandstill(): Promise<void>;
 	recheckSpeed(): Promise<void>;
 	isRecheckDue(): boolean;
+	/** True while the latest check is recent enough to permit a module request. */
+	isCheckValid(): boolean;
 }
 
 interface SpeedGuardOptions {
@@ -59,7 +62,7 @@ export function createSpeedGuard(
 
 	function assertStopped(speed: number): void {
 		if (speed > 0) throw new ScanStoppedError("vehicleMoving");
-		lastCheckMs = performance.now();
+		lastCheckMs = channel.getLastSendTimeMs();
 	}
 
 	return {
@@ -73,6 +76,7 @@ export function createSpeedGuard(
 		},
 		recheckSpeed: async () => assertStopped((await readEngineEcuSpeed()) ?? (await readSpeed())),
 		isRecheckDue: () => performance.now() - lastCheckMs >= RECHECK_AFTER_MS,
+		isCheckValid: () => performance.now() - lastCheckMs <= MAX_CHECK_AGE_MS,
 	};
 }
 
