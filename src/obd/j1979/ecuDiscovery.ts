@@ -7,8 +7,9 @@ import { BITMAP_PIDS, decodeSupportBitmap, FIRST_BITMAP_PID, getSupportingAddres
 type Ecus = VehicleProfile["ecus"];
 
 const MAX_ATTEMPT_COUNT = 3;
-/** Nothing says how many ECUs a car has, so the responses of two requests are combined. */
+/** Nothing says how many ECUs a car has, so two undamaged responses are combined. */
 const ENUMERATION_RESPONSE_COUNT = 2;
+const MAX_ENUMERATION_ATTEMPT_COUNT = 5;
 
 /** Lists the emissions ECUs and the service 01 PIDs that each supports. */
 export async function discoverEcus(channel: ElmChannel): Promise<Ecus> {
@@ -17,7 +18,7 @@ export async function discoverEcus(channel: ElmChannel): Promise<Ecus> {
 		const expectedAddresses = getSupportingAddresses({ ecus: buildEcus(records) }, pid);
 		const isAnswered = (): boolean => expectedAddresses.every((address) => findRecord(records, pid, address) !== null);
 		for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && !isAnswered(); attempt++) {
-			records.push(...(await requestBitmap(channel, pid)));
+			records.push(...(await requestBitmap(channel, pid)).records);
 		}
 	}
 	return buildEcus(records);
@@ -29,18 +30,24 @@ export function hasEveryBitmap(ecus: Ecus): boolean {
 }
 
 async function enumerateEcus(channel: ElmChannel): Promise<PidRecord[]> {
-	const responses: PidRecord[][] = [];
-	for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && responses.length < ENUMERATION_RESPONSE_COUNT; attempt++) {
-		const records = await requestBitmap(channel, FIRST_BITMAP_PID);
-		if (records.length > 0) responses.push(records);
+	const records: PidRecord[] = [];
+	let intactCount = 0;
+	for (
+		let attempt = 0;
+		attempt < MAX_ENUMERATION_ATTEMPT_COUNT && intactCount < ENUMERATION_RESPONSE_COUNT;
+		attempt++
+	) {
+		const response = await requestBitmap(channel, FIRST_BITMAP_PID);
+		records.push(...response.records);
+		if (response.isIntact) intactCount++;
 	}
-	if (responses.length === 0) throw new ConnectionError("vehicleNotResponding", "No ECU listed its supported PIDs");
-	return responses.flat();
+	if (records.length === 0) throw new ConnectionError("vehicleNotResponding", "No ECU listed its supported PIDs");
+	return records;
 }
 
-async function requestBitmap(channel: ElmChannel, pid: string): Promise<PidRecord[]> {
-	const { messages } = await channel.requestObd(buildPidRequest("01", [pid]), "full");
-	return messages.flatMap((message) => splitPidRecords(message, "01", [pid]));
+async function requestBitmap(channel: ElmChannel, pid: string): Promise<{ records: PidRecord[]; isIntact: boolean }> {
+	const { messages, error } = await channel.requestObd(buildPidRequest("01", [pid]), "full");
+	return { records: messages.flatMap((message) => splitPidRecords(message, "01", [pid])), isIntact: error === null };
 }
 
 function buildEcus(records: PidRecord[]): Ecus {

@@ -29,6 +29,12 @@ it("names each protocol in turn when the automatic search fails", async () => {
 	expect((await readProfile(SCENARIOS.kwp, { faults })).protocol).toBe("5");
 });
 
+it("connects when an adapter with formatting off rejects the first ATCAF1", async () => {
+	const faults = [{ kind: "errorMessage", message: "?", commandPattern: /^ATCAF1/ }];
+
+	expect((await readProfile(SCENARIOS["caf0-default"], { faults })).protocol).toBe("6");
+});
+
 it("lists the ECUs by ascending address", async () => {
 	const { ecus } = await readProfile(SCENARIOS["two-ecu-29bit"]);
 
@@ -53,6 +59,17 @@ it("reports a car that refuses 0100 as not responding", async () => {
 
 it.each([0, 1, 2, 3])("finds an ECU that is missing from response %i to 0100", async (commandIndex) => {
 	const faults = [{ kind: "errorMessage", message: "18DAF11E06410080000000", commandPattern: /^0100/, commandIndex }];
+
+	expect((await readProfile(SCENARIOS["two-ecu-29bit"], { faults })).ecus).toHaveLength(2);
+});
+
+it("finds an ECU whose responses to 0100 are truncated twice in a row", async () => {
+	const faults = [2, 3].map((commandIndex) => ({
+		kind: "truncated",
+		keptLength: 35,
+		commandPattern: /^0100/,
+		commandIndex,
+	}));
 
 	expect((await readProfile(SCENARIOS["two-ecu-29bit"], { faults })).ecus).toHaveLength(2);
 });
