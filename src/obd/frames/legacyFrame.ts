@@ -18,7 +18,8 @@ export function parseLegacyFrame(line: string, lineIndex: number, family: "kLine
 	if (bytes.length < Math.max(1, kwpHeader?.dataLength ?? 0)) return { ...source, bytes, isComplete: false };
 
 	const computeChecksum = family === "kLine" ? computeSum : computeJ1850Crc;
-	if (computeChecksum(frame.slice(0, -1)) !== frame.at(-1)) return null;
+	// A lost digit shifts every later byte, and the checksum then matches by chance once in 256 lines.
+	if (line.length % 2 !== 0 || computeChecksum(frame.slice(0, -1)) !== frame.at(-1)) return null;
 	return { ...source, bytes, isComplete: true };
 }
 

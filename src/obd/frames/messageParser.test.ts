@@ -49,6 +49,10 @@ it.each([
 	expect(listCompleteMessages(lines, protocol)).toEqual([]);
 });
 
+it("rejects a K-line frame with an unpaired digit even when its checksum matches", () => {
+	expect(listCompleteMessages(["48 6B 11 41 0D 2A 3C 5"], "3")).toEqual([]);
+});
+
 it("reassembles any two interleaved messages", () => {
 	const property = fc.property(payloadArbitrary, payloadArbitrary, (first, second) => {
 		const lines = [...encodeCanLines("7E8", first).entries(), ...encodeCanLines("7EA", second).entries()]
