@@ -18,6 +18,8 @@ export async function executePlan(plan) {
 	const app = await launchApp(car, plan);
 	await prepareApp?.(app);
 
+	// Saving the log is slow, so it is enabled only while faults are injected.
+	app.context.settingsStore.updateSettings({ isLogEnabled: true });
 	const before = takeSnapshot(app);
 	const user = createSimulatedUser();
 	const busRequests = recordBusRequests(app.simulator);
@@ -29,6 +31,7 @@ export async function executePlan(plan) {
 	const after = takeSnapshot(app);
 	const savedRecords = listSavedRecords(app, before.timestampMs);
 
+	app.context.settingsStore.updateSettings({ isLogEnabled: false });
 	app.simulator.vehicle.setSpeed(0);
 	const nextCodeScan = await runWithoutFaults(app, scanCodes);
 	const nextModuleScan = runOperation === scanModules ? await runWithoutFaults(app, scanModules) : null;
@@ -42,7 +45,8 @@ export async function executePlan(plan) {
 async function launchApp(car, { latencyProfile, initialConnection }) {
 	const seed = (storage, vehicle) => seedHistory(storage, vehicle, 1);
 	const app = createTestContext({ scenario: car.scenarioName, latencyProfile, seed });
-	const { connectionStore, vehicleAccess } = app.context;
+	const { connectionStore, settingsStore, vehicleAccess } = app.context;
+	settingsStore.updateSettings({ isLogEnabled: false });
 	app.simulator.swapVehicle(car);
 	vehicleAccess.identityPrompt.subscribe(({ prompt }) => prompt?.submitAnswer(prompt.question.requestedVehicle));
 	if (initialConnection !== "firstUse") await runWithoutFaults(app, scanCodes);

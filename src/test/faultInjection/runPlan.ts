@@ -46,8 +46,13 @@ export const TEST_CASES = Object.entries(OPERATIONS).flatMap(([operationName, { 
 		.map((carName) => ({ operationName, carName })),
 );
 
+/** A module scan has ten times the commands of another operation, so it is chosen less often. */
+const weightedTestCases = TEST_CASES.flatMap((testCase) =>
+	Array(testCase.operationName === "moduleScan" ? 1 : 4).fill(testCase),
+);
+
 const planArbitrary = fc.record({
-	testCase: fc.constantFrom(...TEST_CASES),
+	testCase: fc.constantFrom(...weightedTestCases),
 	options: fc.record({
 		initialConnection: fc.constantFrom("firstUse", "remembered", "connected"),
 		latencyProfile: fc.constantFrom(...LATENCY_PROFILES),
@@ -74,7 +79,8 @@ export function buildPlan(testCase, overrides = {}) {
 /** Returns the same plan for the same `seed`. `countCommands(plan)` resolves with the length of a fault-free run. */
 export async function generatePlan(seed, countCommands) {
 	const [{ testCase, options, firstCommandOffset, steps }] = fc.sample(fc.noBias(planArbitrary), { seed, numRuns: 1 });
-	const commandCount = await countCommands(buildPlan(testCase, { initialConnection: options.initialConnection }));
+	const { initialConnection } = options;
+	const commandCount = await countCommands(buildPlan(testCase, { initialConnection }));
 	const faults = [];
 	let commandIndex = firstCommandOffset % commandCount;
 	for (const [fault, commandGap] of steps) {

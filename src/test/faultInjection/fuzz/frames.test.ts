@@ -36,11 +36,11 @@ const tokenArbitrary = fc.oneof(
 );
 
 /** Generates mutations of the simulator's response to each of `requests`, on every protocol. */
-function buildMutatedExchangeArbitrary(requests) {
+function buildMutatedExchangeArbitrary(requests, mutationNames) {
 	const arbitraries = PROTOCOLS.flatMap((protocol) => {
 		const { sendCommands } = connectTerminal({ ...CAR, protocol });
 		return requests.map((request) =>
-			buildMutatedArbitrary([...sendCommands(request)], tokenArbitrary).map((tokens) => ({
+			buildMutatedArbitrary([...sendCommands(request)], tokenArbitrary, mutationNames).map((tokens) => ({
 				protocol,
 				request,
 				text: tokens.join(""),
@@ -68,7 +68,11 @@ it("parses any text into well-formed messages or an error", () => {
 });
 
 it("masks the serial number in a damaged VIN response that arrives after any request", () => {
-	const exchangeArbitrary = buildMutatedExchangeArbitrary(["0902"]);
+	// Inserted digits could form a valid frame of another service, which is not masked.
+	const exchangeArbitrary = buildMutatedExchangeArbitrary(
+		["0902"],
+		["remove", "removeHead", "removeTail", "repeatTail"],
+	);
 	const property = fc.property(exchangeArbitrary, fc.constantFrom(...REQUESTS), ({ protocol, text }, request) => {
 		const response = parseElmResponse(request, text, protocol);
 
