@@ -1,7 +1,19 @@
 import { screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 import { clearCodes, OPERATION_DURATION_MS, pressAndSettle, renderCodeResults } from "@/test/clearScreenDriver";
 import { advanceTime, pressButton, pressControl } from "@/test/renderApp";
 import { overrideEngineEcu, SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
+
+jest.mock("expo-keep-awake");
+
+it("keeps the display on", async () => {
+	await renderCodeResults();
+	useKeepAwake.mockClear();
+
+	await pressAndSettle("Clear codes");
+
+	expect(useKeepAwake).toHaveBeenCalled();
+});
 
 it("enables the confirmation once the engine is off", async () => {
 	const simulator = await renderCodeResults({ isEngineRunning: true });

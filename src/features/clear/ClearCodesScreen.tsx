@@ -9,6 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote } from "@/components/ui/Section";
 import { StepRow, type StepState } from "@/components/ui/StepRow";
+import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { createClearStore } from "@/stores/clearStore";
@@ -26,6 +27,8 @@ export function ClearCodesScreen({ navigation, route }: StackScreenProps<"ClearC
 	const [store] = useState(() => createClearStore(context, vehicleId));
 	const state = useStore(store);
 	const isClearing = state.phase === "clearing" || state.phase === "verifying";
+
+	useScreenAwake();
 
 	// Leaving now would hide the outcome. The adapter's timeouts bound the wait.
 	usePreventRemove(isClearing, () => undefined);

@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 import { buildReadinessScan, seedCodeScans } from "@/test/readinessBuilders";
 import { pressButton, renderApp } from "@/test/renderApp";
+
+jest.mock("expo-keep-awake");
 
 async function openEvapGuide(scenario, scanOptions) {
 	const seed = seedCodeScans(buildReadinessScan({ incomplete: ["evaporativeSystem"], ...scanOptions }));
@@ -27,6 +30,15 @@ it.each([
 	await pressButton("Scan now");
 
 	expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+it("keeps the display on while it scans", async () => {
+	await openEvapGuide("not-ready");
+	useKeepAwake.mockClear();
+
+	await pressButton("Scan now");
+
+	expect(useKeepAwake).toHaveBeenCalled();
 });
 
 it("says when the monitor has completed", async () => {

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Footnote, Section } from "@/components/ui/Section";
 import { useCurrentDate } from "@/components/ui/useCurrentDate";
+import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import { buildDriveChecklist } from "@/domain/readiness/driveChecklist";
 import { describeDriveSteps } from "@/domain/readiness/driveGuideText";
 import { t } from "@/i18n";
@@ -70,6 +71,7 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 				)
 			}
 		>
+			{isChecking && <WakeLock />}
 			{diagnosis && (
 				<DriveWarningBanner
 					diagnosis={diagnosis}
@@ -106,4 +108,10 @@ export function DriveGuideScreen({ navigation, route }: StackScreenProps<"DriveG
 			</Section>
 		</Screen>
 	);
+}
+
+/** Keeps the display on during a scan only, because the guide itself may stay open for a whole drive. */
+function WakeLock(): ReactNode {
+	useScreenAwake();
+	return null;
 }
