@@ -1,9 +1,8 @@
-import { Easing, FadeIn, FadeInDown, type WithTimingConfig } from "react-native-reanimated";
+import { FadeIn, FadeInDown, type WithTimingConfig } from "react-native-reanimated";
 
 // Reanimated skips all of these when the phone's reduce-motion setting is on.
 
 export const PRESS_TIMING: WithTimingConfig = { duration: 120 };
-export const STATE_TIMING: WithTimingConfig = { duration: 300, easing: Easing.out(Easing.cubic) };
 
 export const FADE_ENTRANCE = FadeIn.duration(200);
 export const RISE_ENTRANCE = FadeInDown.duration(320);

@@ -15,7 +15,7 @@ const firstChecksSchema = z
 	.nonempty();
 
 /** A generic code that is written individually. */
-export const writtenEntrySchema = z.strictObject({
+const writtenEntrySchema = z.strictObject({
 	code: troubleCodeSchema,
 	system: vehicleSystemSchema,
 	title: z.string(),
@@ -27,10 +27,10 @@ export const writtenEntrySchema = z.strictObject({
 	firstChecks: firstChecksSchema,
 });
 
-export const manufacturerEntrySchema = writtenEntrySchema.extend({ makes: z.array(z.string()).nonempty() });
+const manufacturerEntrySchema = writtenEntrySchema.extend({ makes: z.array(z.string()).nonempty() });
 
 /** A widely documented failure pattern of one make, which replaces the general advice for `codes`. */
-export const overrideSchema = z.strictObject({
+const overrideSchema = z.strictObject({
 	codes: z.array(troubleCodeSchema).nonempty(),
 	make: z.string(),
 	models: z.array(z.string()).nonempty().optional(),

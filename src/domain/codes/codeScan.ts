@@ -30,7 +30,7 @@ export const emissionsStatusSchema = z.object({
 	distanceWithMilOnKm: z.number().nullable(),
 });
 
-export const codeReadingSchema = z.object({
+const codeReadingSchema = z.object({
 	emissionsStatus: emissionsStatusSchema,
 	stored: codeListSchema,
 	pending: codeListSchema,

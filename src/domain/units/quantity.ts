@@ -12,7 +12,7 @@ export interface DisplayQuantity {
 	unit: Unit | "miles" | "milesPerHour" | "fahrenheit";
 }
 
-export const KILOMETRES_PER_MILE = 1.609344;
+const KILOMETRES_PER_MILE = 1.609344;
 
 /** Constructing an Intl.NumberFormat is too slow to repeat for each live sample. */
 const numberFormatCache: Intl.NumberFormat[] = [];

@@ -3,7 +3,7 @@ import { protocolSchema } from "@/domain/adapter/adapter";
 import { vinPatternSchema } from "./vehicle";
 
 /** What a connection learns about a car. It is saved so that the next connection can skip discovery. */
-export const vehicleProfileSchema = z.object({
+const vehicleProfileSchema = z.object({
 	protocol: protocolSchema,
 	vinPattern: vinPatternSchema.nullable(),
 	/** Sorted by ascending address. PIDs are two upper-case hexadecimal digits. */

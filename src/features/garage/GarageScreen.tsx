@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
-import { UnreadableRecordsBanner } from "@/components/vehicle/UnreadableRecordsBanner";
+import { StorageBanners } from "@/components/vehicle/StorageBanners";
 import { VehicleIllustration } from "@/components/vehicle/VehicleIllustration";
 import { t } from "@/i18n";
 import { useVehicles } from "@/stores/hooks";
@@ -29,7 +29,7 @@ export function GarageScreen(): ReactNode {
 				vehicles.length > 0 && <RoundButton icon={Plus} label={t("garage.addVehicle")} onPress={addVehicle} />
 			}
 		>
-			<UnreadableRecordsBanner />
+			<StorageBanners />
 			{vehicles.map((vehicle) => (
 				<VehicleCard
 					key={vehicle.id}

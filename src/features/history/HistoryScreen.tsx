@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { IconTile } from "@/components/ui/Icon";
 import { ListScreen } from "@/components/ui/ListScreen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { UnreadableRecordsBanner } from "@/components/vehicle/UnreadableRecordsBanner";
+import { StorageBanners } from "@/components/vehicle/StorageBanners";
 import { type HistoryEntry, listHistoryEntries } from "@/domain/history/historyEntry";
 import { filterHistoryEntries, HISTORY_FILTERS, type HistoryFilter, isInSameMonth } from "@/domain/history/historyList";
 import { getVehicleName } from "@/domain/vehicle/vehicle";
@@ -64,7 +64,7 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<"History">
 				),
 			}}
 		>
-			<UnreadableRecordsBanner />
+			<StorageBanners />
 			<CurrentFixCheckCard vehicle={vehicle} />
 			{allEntries.length > 0 && (
 				<SegmentedControl

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Flex";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
-import { UnreadableRecordsBanner } from "@/components/vehicle/UnreadableRecordsBanner";
+import { StorageBanners } from "@/components/vehicle/StorageBanners";
 import { VehicleIllustration } from "@/components/vehicle/VehicleIllustration";
 import { formatVehicleModel, getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
@@ -54,7 +54,7 @@ export function VehicleDashboardScreen({ navigation, route }: StackScreenProps<"
 			<VehicleIllustration paintColor={vehicle.paintColor} />
 			<HeadlineBanner vehicle={vehicle} />
 			<FailingModulesBanner vehicle={vehicle} />
-			<UnreadableRecordsBanner />
+			<StorageBanners />
 			<CurrentFixCheckCard vehicle={vehicle} />
 			<Row wrap gap={10} align="stretch">
 				<CodesTile vehicle={vehicle} />
