@@ -12,7 +12,7 @@ export function buildReadinessDocument(
 	readiness: Readiness,
 	vehicle: Vehicle,
 	preferences: UnitPreferences,
-	codes: RatedCode[] = [],
+	codes: RatedCode[],
 ): TextDocument {
 	const { startedAt, status: scanStatus, reading } = readiness.scan;
 	const { title, reason, advice, progress, distanceSinceClear, monitors, rules } = describeReadiness(

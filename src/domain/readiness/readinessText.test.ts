@@ -72,7 +72,7 @@ it("exports the verdict and every monitor as text", () => {
 	const vehicle = buildVehicle();
 	const readiness = evaluateReadiness(buildReadinessScan(buildNotReadyOptions(50)), vehicle);
 
-	const { text } = buildReadinessDocument(readiness, vehicle, US_UNITS);
+	const { text } = buildReadinessDocument(readiness, vehicle, US_UNITS, []);
 
 	expect(text).toContain(`RESULT
 Not ready

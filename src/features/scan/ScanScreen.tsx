@@ -1,16 +1,8 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { AdapterStatus } from "@/components/adapter/AdapterStatus";
-import { ConnectionProgress } from "@/components/adapter/ConnectionSteps";
 import { ReadingSteps } from "@/components/codes/ReadingSteps";
 import { ConnectionFailedScreen } from "@/components/scan/ConnectionFailedScreen";
-import { ScanningVehicle } from "@/components/scan/ScanningVehicle";
+import { ScanProgressScreen } from "@/components/scan/ScanProgressScreen";
 import { useScan } from "@/components/scan/useScan";
-import { Button } from "@/components/ui/Button";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { RoundButton } from "@/components/ui/RoundButton";
-import { Screen } from "@/components/ui/Screen";
-import { Footnote } from "@/components/ui/Section";
 import { countReadSteps, EMPTY_CODE_READING, READING_STEPS } from "@/domain/codes/codeScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -44,17 +36,14 @@ export function ScanScreen({ navigation, route }: StackScreenProps<"Scan">): Rea
 	const stepNumber = Math.min(readStepCount + 1, stepCount);
 
 	return (
-		<Screen
-			overline={isConnected ? t("scan.reading.overline", { stepNumber, stepCount }) : t("scan.connecting.overline")}
-			title={isConnected ? t("scan.reading.title") : t("scan.connecting.title")}
-			headerLeft={<RoundButton icon={X} label={t("scan.stop")} onPress={cancelScan} />}
-			headerCenter={<AdapterStatus />}
-			footer={<Button variant="secondary" label={t("common.cancel")} onPress={cancelScan} />}
+		<ScanProgressScreen
+			vehicle={vehicle}
+			isConnected={isConnected}
+			overline={t("scan.reading.overline", { stepNumber, stepCount })}
+			progress={readStepCount / stepCount}
+			onCancel={cancelScan}
 		>
-			<ScanningVehicle paintColor={vehicle.paintColor} />
-			<ProgressBar label={t("scan.reading.progress")} progress={readStepCount / stepCount} />
-			{isConnected ? <ReadingSteps reading={reading} /> : <ConnectionProgress />}
-			{!isConnected && <Footnote>{t("scan.connecting.hint")}</Footnote>}
-		</Screen>
+			<ReadingSteps reading={reading} />
+		</ScanProgressScreen>
 	);
 }

@@ -1,14 +1,7 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { AdapterStatus } from "@/components/adapter/AdapterStatus";
-import { ConnectionProgress } from "@/components/adapter/ConnectionSteps";
 import { ConnectionFailedScreen } from "@/components/scan/ConnectionFailedScreen";
-import { ScanningVehicle } from "@/components/scan/ScanningVehicle";
+import { ScanProgressScreen } from "@/components/scan/ScanProgressScreen";
 import { useScan } from "@/components/scan/useScan";
-import { Button } from "@/components/ui/Button";
-import { ProgressBar } from "@/components/ui/ProgressBar";
-import { RoundButton } from "@/components/ui/RoundButton";
-import { Screen } from "@/components/ui/Screen";
 import type { SelfTestReading } from "@/domain/selfTests/selfTestScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
@@ -39,16 +32,14 @@ export function SelfTestScanScreen({ navigation, route }: StackScreenProps<"Self
 	const scan = isConnected ? scanState.scan : null;
 
 	return (
-		<Screen
-			overline={isConnected ? t("selfTests.title") : t("scan.connecting.overline")}
-			title={isConnected ? t("scan.reading.title") : t("scan.connecting.title")}
-			headerLeft={<RoundButton icon={X} label={t("scan.stop")} onPress={cancelScan} />}
-			headerCenter={<AdapterStatus />}
-			footer={<Button variant="secondary" label={t("common.cancel")} onPress={cancelScan} />}
+		<ScanProgressScreen
+			vehicle={vehicle}
+			isConnected={isConnected}
+			overline={t("selfTests.title")}
+			progress={scan ? getProgress(scan.reading) : 0}
+			onCancel={cancelScan}
 		>
-			<ScanningVehicle paintColor={vehicle.paintColor} />
-			<ProgressBar label={t("scan.reading.progress")} progress={scan ? getProgress(scan.reading) : 0} />
-			{isConnected ? <SystemSteps scan={scan} /> : <ConnectionProgress />}
-		</Screen>
+			<SystemSteps scan={scan} />
+		</ScanProgressScreen>
 	);
 }

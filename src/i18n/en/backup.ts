@@ -15,7 +15,7 @@ export const backup = {
 		vehicles: "Vehicles",
 		scans: "Scans",
 		clears: "Code clears",
-		fixChecks: "Fix checks",
+		fixChecks: "Fix Checks",
 		recordings: "Recordings",
 	},
 	note: {

@@ -30,7 +30,7 @@ export const codes = {
 		generalAdvice: "This is general advice for this code on any vehicle. It is guidance, not a diagnosis.",
 		misfireWarning: "A flashing or red light means stop.",
 		awaitingRetest:
-			"The car no longer reports this fault. It erases the code by itself once its own test passes. A flashing or red light means stop.",
+			"The car no longer reports this fault. It erases the code by itself once its own check passes. A flashing or red light means stop.",
 		unratedNextStep: "Give the code to a garage or dealer exactly as shown. A flashing or red light means stop.",
 		whatToDo: "What to do",
 		freezeFrame: "Freeze frame · When it happened",

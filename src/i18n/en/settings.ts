@@ -39,7 +39,7 @@ export const settings = {
 			pending:
 				"The car has seen the fault but not confirmed it. Telltale rates it one level lower, unless it is too serious to wait.",
 			permanent:
-				"A record that no tool can clear. The car erases it by itself once its own test passes after the repair.",
+				"A record that no tool can clear. The car erases it by itself once its own check passes after the repair.",
 		},
 		questionsLabel: "Common questions",
 		questions: [

@@ -61,7 +61,7 @@ function listExports({ storage, catalog, settingsStore }, scan) {
 		...Object.values(buildCodeScanDocument(diagnosis, vehicle, settings)),
 		...Object.values(buildFailureReport(scan, vehicle)),
 		...Object.values(buildModuleScanDocument(scan, vehicle)),
-		...Object.values(buildReadinessDocument(readiness, vehicle, settings)),
+		...Object.values(buildReadinessDocument(readiness, vehicle, settings, diagnosis.codes)),
 		...Object.values(buildUsedCarDocument(diagnosis, vehicle, settings)),
 		[...streamLogText(logLines)].join(""),
 		formatClipboardText(logLines),

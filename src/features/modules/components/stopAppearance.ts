@@ -1,13 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
 import Cable from "lucide-react-native/icons/cable";
 import CircleParking from "lucide-react-native/icons/circle-parking";
 import Gauge from "lucide-react-native/icons/gauge";
 import Timer from "lucide-react-native/icons/timer";
 import Unplug from "lucide-react-native/icons/unplug";
+import type { StatusAppearance } from "@/components/ui/statusAppearance";
 import type { StopReason } from "@/domain/modules/moduleScan";
-import type { Tone } from "@/theme/tokens";
 
-export const STOP_APPEARANCE: Record<StopReason, { tone: Tone; icon: LucideIcon }> = {
+export const STOP_APPEARANCE: Record<StopReason, StatusAppearance> = {
 	vehicleMoving: { tone: "primary", icon: CircleParking },
 	speedUnknown: { tone: "unknown", icon: Gauge },
 	timeLimit: { tone: "neutral", icon: Timer },
