@@ -49,6 +49,7 @@ it.each([
 
 it.each([
 	["a bus error", "CAN ERROR"],
+	["a truncated response", "728027"],
 	["a response that no exact filter confirms", "728027E00"],
 ])("leaves an address to be searched again after %s", async (_, line) => {
 	const reading = await searchAddresses({ "720 range 3E00": line });

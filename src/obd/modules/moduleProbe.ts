@@ -11,6 +11,9 @@ const BARE_TESTER_PRESENT_REQUEST = "3E";
 /** Normal traffic parses as damaged or incomplete frames, and a gateway reports silence as a negative response. */
 const SILENCE_ERRORS: (ResponseError | null)[] = ["noData", "dataError", "incompleteResponse", "negativeResponse"];
 
+/** The digits after the CAN ID in the longest response to a probe, a refusal such as `03 7F 3E 12`. */
+const PROBE_RESPONSE_DIGIT_COUNT = 8;
+
 export type ProbeResult =
 	{ outcome: "found"; responseIds: string[] } | { outcome: "noReply" | "incomplete" | "adapterUnsupported" };
 
@@ -32,7 +35,7 @@ export async function probeTableAddress(requestModule: RequestModule, address: M
 	return result.outcome === "noReply" ? probeTarget(requestModule, target, BARE_TESTER_PRESENT_REQUEST) : result;
 }
 
-function classifyProbeResponse(response: ElmResponse, { responseFilter }: ModuleTarget): ProbeResult {
+function classifyProbeResponse(response: ElmResponse, { requestId, responseFilter }: ModuleTarget): ProbeResult {
 	const { messages, negativeResponses, incompleteAddresses, isPending, error } = response;
 	const refusals = negativeResponses.filter(({ code }) => code !== NRC.noResponseFromSubnet);
 	const addresses = [...messages, ...refusals].map(({ address }) => address);
@@ -44,5 +47,11 @@ function classifyProbeResponse(response: ElmResponse, { responseFilter }: Module
 
 	if (responseIds.length > 0) return { outcome: "found", responseIds };
 	if (error === "unknownCommand") return { outcome: "adapterUnsupported" };
-	return { outcome: SILENCE_ERRORS.includes(error) ? "noReply" : "incomplete" };
+	const isSilent = SILENCE_ERRORS.includes(error) && !isPossiblyTruncated(response, requestId);
+	return { outcome: isSilent ? "noReply" : "incomplete" };
+}
+
+/** Output shorter than a probe response may be the start of one, so it does not prove that no module is there. */
+function isPossiblyTruncated({ error, text }: ElmResponse, requestId: string): boolean {
+	return error !== "noData" && text.replace(/\s/g, "").length < requestId.length + PROBE_RESPONSE_DIGIT_COUNT;
 }
