@@ -125,6 +125,9 @@ test("a change to a car that has no sensors", async ({ app, page }) => {
 	await app.pressButton("Start again");
 	await app.getText("Which vehicle is this?").waitFor();
 	await app.pressButton("Daily");
+	await app.saveScreenshot("scan-replace-vin");
+
+	await app.pressButton("Replace the VIN");
 	await app.getText("No live sensors").waitFor();
 	await app.saveScreenshot("live-no-sensors");
 });

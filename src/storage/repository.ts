@@ -31,6 +31,8 @@ export interface Repository<Item> {
 	save(record: Item): boolean;
 	/** Makes a record that could not be saved available to queries, and to `saveRetained`. */
 	retainInMemory(record: Item): void;
+	/** Like `save`, for a result that the driver must see even when storage is full. */
+	saveOrRetain(record: Item): boolean;
 	/** Retries the write of each retained record. It stops at the first failure, and does not report it. */
 	saveRetained(): void;
 	remove(record: Item): void;
@@ -147,21 +149,30 @@ export function createRepository<Item>(
 		onChange();
 	}
 
+	function saveRecord(record: Item): boolean {
+		if (isOwnerRemoved(getKey(record).ownerId)) return true;
+		const isSaved = writeRecord(record);
+		if (isSaved) onWriteSuccess();
+		else onWriteFailure();
+		return isSaved;
+	}
+
+	function retainInMemory(record: Item): void {
+		const key = getKey(record);
+		if (isOwnerRemoved(key.ownerId)) return;
+		keyIndex.addKey(key);
+		retainedRecords.set(formatStorageKey(name, key), record);
+		onChange();
+	}
+
 	return {
 		schema,
-		save: (record) => {
-			if (isOwnerRemoved(getKey(record).ownerId)) return true;
-			const isSaved = writeRecord(record);
-			if (isSaved) onWriteSuccess();
-			else onWriteFailure();
+		save: saveRecord,
+		retainInMemory,
+		saveOrRetain: (record) => {
+			const isSaved = saveRecord(record);
+			if (!isSaved) retainInMemory(record);
 			return isSaved;
-		},
-		retainInMemory: (record) => {
-			const key = getKey(record);
-			if (isOwnerRemoved(key.ownerId)) return;
-			keyIndex.addKey(key);
-			retainedRecords.set(formatStorageKey(name, key), record);
-			onChange();
 		},
 		saveRetained: () => {
 			for (const record of retainedRecords.values()) {

@@ -28,13 +28,12 @@ export interface AppContext extends CoreContext {
 	liveData: LiveData;
 }
 
-export function createAppContext(services: Services): AppContext {
+export function createAppContext(services: Services, catalog: Catalog = loadCatalog()): AppContext {
 	const storage = createStorage(services.keyValueStore);
 	const settingsStore = createSettingsStore(storage, services.locale);
 	const vehicleStore = createVehicleStore(storage);
 	const connectionStore = createConnectionStore(services.adapterLink, storage);
 	const vehicleAccess = createVehicleAccess(connectionStore, vehicleStore, storage);
-	const catalog = loadCatalog();
 	const core = { services, catalog, storage, settingsStore, vehicleStore, connectionStore, vehicleAccess };
 	return {
 		...core,

@@ -4,8 +4,9 @@ import { throwIfAborted, waitForMs } from "@/lib/abort";
 import { type ClearAttempt, clearCodes } from "@/obd/j1979/clearCodes";
 import { readCodes } from "@/obd/j1979/codeReader";
 import type { CoreContext } from "./appContext";
-import { saveOrRetain, updateFixChecks } from "./fixCheckUpdates";
+import { updateFixChecks } from "./fixCheckUpdates";
 import type { IdentifiedSession } from "./vehicleAccess";
+import { createVehicleEvent } from "./vehicleEvent";
 
 /** An ECU can acknowledge a clear before it has finished erasing its memory. */
 const ERASE_DURATION_MS = 1000;
@@ -28,9 +29,7 @@ export async function requestClear(
 ): Promise<ClearResult> {
 	const { clearRecords } = context.storage;
 	const record: ClearRecord = {
-		id: context.services.createId(),
-		vehicleId: target.vehicle.id,
-		startedAt: new Date().toISOString(),
+		...createVehicleEvent(context, target.vehicle.id),
 		scanBefore: target.scan,
 		ecuResponses: [],
 		scanAfter: null,
@@ -49,7 +48,7 @@ export async function requestClear(
 			clearRecords.remove(record);
 			return attempt;
 		}
-		saveOrRetain(clearRecords, { ...record, ecuResponses: attempt.ecuResponses });
+		clearRecords.saveOrRetain({ ...record, ecuResponses: attempt.ecuResponses });
 		onSent();
 		await verifyClear(context, target);
 	} catch (error) {
@@ -62,14 +61,12 @@ export async function requestClear(
 async function verifyClear(context: CoreContext, { session, vehicle }: ClearTarget): Promise<void> {
 	await waitForMs(ERASE_DURATION_MS);
 	const scan: CodeScan = {
-		id: context.services.createId(),
-		vehicleId: vehicle.id,
-		startedAt: new Date().toISOString(),
+		...createVehicleEvent(context, vehicle.id),
 		status: "complete",
 		failure: null,
 		type: "codes",
 		reading: await readCodes(session),
 	};
-	saveOrRetain(context.storage.codeScans, scan);
+	context.storage.codeScans.saveOrRetain(scan);
 	updateFixChecks(context, scan);
 }

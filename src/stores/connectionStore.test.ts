@@ -110,3 +110,13 @@ it("disconnects an adapter that has stopped responding", async () => {
 
 	expect(store.getState()).toMatchObject({ status: "failed", failure: "adapterNotResponding" });
 });
+
+it("retries the newly chosen adapter, not the remembered one, after a failure", async () => {
+	const { store, controls, buildAdapter } = createConnectionFixture({ scenario: "misfire" });
+	controls.getSimulator("healthy").unplug();
+
+	store.selectAdapter(buildAdapter("healthy"));
+	await waitUntilSettled();
+
+	expect(store.getPreferredAdapter().name).toBe("IOS-Vlink");
+});

@@ -32,7 +32,7 @@ export type Connection =
 	| OpenConnection;
 
 export interface ConnectionStore extends StoreApi<Connection> {
-	/** The adapter that is in use or connecting, else the one that last connected. */
+	/** The adapter of the latest attempt, even a failed one, else the remembered one. */
 	getPreferredAdapter(): Adapter | null;
 	/** Starts connecting to `adapter`, which makes it the preferred one. */
 	selectAdapter(adapter: Adapter): void;
@@ -54,6 +54,10 @@ interface ConnectionAttempt {
 	client: Promise<ElmClient>;
 	/** Aborting closes the transport. */
 	controller: AbortController;
+}
+
+export function getAttemptedAdapter(connection: Connection): Adapter | null {
+	return connection.status === "disconnected" ? null : connection.adapter;
 }
 
 export function createConnectionStore(adapterLink: AdapterLink, storage: Storage): ConnectionStore {
@@ -146,7 +150,7 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 
 	return {
 		...store,
-		getPreferredAdapter: () => attempt?.adapter ?? findRememberedAdapter(storage),
+		getPreferredAdapter: () => getAttemptedAdapter(store.getState()) ?? findRememberedAdapter(storage),
 		selectAdapter: (adapter) => {
 			void Promise.allSettled([getClient(adapter)]);
 		},

@@ -2,7 +2,6 @@ import { createObservation, type FixCheck, type Observation } from "@/domain/fix
 import { addObservation } from "@/domain/fixCheck/fixCheckStatus";
 import type { BackupRecords } from "@/storage/backup/backupFormat";
 import type { Storage } from "@/storage/storage";
-import { saveOrRetain } from "./fixCheckUpdates";
 
 /** A restore replaces no record, so each stored Fix Check needs the scans in `records` that it has not observed. */
 export function mergeFixChecks(storage: Storage, records: BackupRecords): void {
@@ -10,7 +9,7 @@ export function mergeFixChecks(storage: Storage, records: BackupRecords): void {
 		const mergedFixCheck = listBackupObservations(fixCheck, records)
 			.sort(compareScanTimes)
 			.reduce(insertObservation, fixCheck);
-		if (mergedFixCheck !== fixCheck) saveOrRetain(storage.fixChecks, mergedFixCheck);
+		if (mergedFixCheck !== fixCheck) storage.fixChecks.saveOrRetain(mergedFixCheck);
 	}
 }
 

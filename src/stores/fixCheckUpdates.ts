@@ -4,7 +4,6 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import { hasAllCodes } from "@/domain/codes/diagnosis";
 import { createObservation, type Observation } from "@/domain/fixCheck/fixCheck";
 import { addObservation } from "@/domain/fixCheck/fixCheckStatus";
-import type { Repository } from "@/storage/repository";
 import type { CoreContext } from "./appContext";
 
 /** Adds `scan` to its vehicle's Fix Checks. The first full read after a clear also verifies that clear. */
@@ -16,24 +15,19 @@ export function updateFixChecks(context: CoreContext, scan: CodeScan): void {
 
 	for (const fixCheck of fixChecks.list(scan.vehicleId)) {
 		const updatedFixCheck = addObservation(fixCheck, observation);
-		if (updatedFixCheck) saveOrRetain(fixChecks, updatedFixCheck);
+		if (updatedFixCheck) fixChecks.saveOrRetain(updatedFixCheck);
 	}
 	if (isAfterClear) {
 		const verifiedClear = { ...latestClear, scanAfter: scan };
-		saveOrRetain(clearRecords, verifiedClear);
+		clearRecords.saveOrRetain(verifiedClear);
 		startFixCheck(context, verifiedClear, observation);
 	}
-}
-
-/** The driver must see the current result even when the phone's storage is full. */
-export function saveOrRetain<Item>(repository: Repository<Item>, record: Item): void {
-	if (!repository.save(record)) repository.retainInMemory(record);
 }
 
 function startFixCheck({ services, storage }: CoreContext, clear: ClearRecord, baseline: Observation): void {
 	const codes = listErasedCodes(clear);
 	if (codes.length === 0) return;
-	saveOrRetain(storage.fixChecks, {
+	storage.fixChecks.saveOrRetain({
 		id: services.createId(),
 		vehicleId: clear.vehicleId,
 		startedAt: clear.startedAt,

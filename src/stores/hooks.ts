@@ -7,7 +7,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { findRememberedAdapter } from "@/storage/queries";
 import type { Storage } from "@/storage/storage";
 import type { AppContext } from "./appContext";
-import type { Connection } from "./connectionStore";
+import { type Connection, getAttemptedAdapter } from "./connectionStore";
 
 export const AppContextProvider = createContext<AppContext | null>(null);
 
@@ -39,7 +39,7 @@ export function useConnection(): Connection {
 export function useCurrentAdapter(): Adapter | null {
 	const connection = useConnection();
 	const rememberedAdapter = useStorageQuery(findRememberedAdapter);
-	return connection.status === "disconnected" ? rememberedAdapter : connection.adapter;
+	return getAttemptedAdapter(connection) ?? rememberedAdapter;
 }
 
 export function useVehicles(): Vehicle[] {

@@ -1,4 +1,5 @@
 import { createStorage } from "@/storage/storage";
+import { buildCodeScan } from "@/test/builders";
 import { createTestContext } from "@/test/testContext";
 import { createCodeScanStore } from "./codeScanStore";
 
@@ -92,4 +93,15 @@ it("shows the new scan as the latest when storage is full", async () => {
 	await runScan();
 
 	expect(context.storage.codeScans.findLatest(vehicle.id).reading.stored.codes).toContain("P0301");
+});
+
+it("shows the new scan as the latest after the phone's clock has gone back", async () => {
+	const { runScan, context, vehicle } = createScanFixture();
+	const { codeScans } = context.storage;
+	codeScans.save(buildCodeScan({ vehicleId: vehicle.id }));
+	jest.setSystemTime(Date.now() - 3_600_000);
+
+	await runScan();
+
+	expect(codeScans.findLatest(vehicle.id).reading.stored.codes).toContain("P0301");
 });

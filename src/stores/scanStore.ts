@@ -5,6 +5,7 @@ import { AbortError } from "@/lib/abort";
 import type { Repository } from "@/storage/repository";
 import type { AppContext } from "./appContext";
 import type { IdentifiedSession } from "./vehicleAccess";
+import { createVehicleEvent } from "./vehicleEvent";
 
 type AnyScan = ScanMetadata & { reading: unknown };
 
@@ -40,23 +41,20 @@ export interface ScanStore<Scan> extends StoreApi<ScanState<Scan>> {
 
 /** Runs one scan at a time: connects, identifies the vehicle, reads it and saves each part as it arrives. */
 export function createScanStore<Scan extends AnyScan>(
-	{ services, vehicleAccess, connectionStore }: AppContext,
+	context: AppContext,
 	{ repository, readVehicle, buildScan }: ScanDefinition<Scan>,
 ): ScanStore<Scan> {
 	const store = createStore<ScanState<Scan>>(() => ({ phase: "idle" }));
 	let activeScan: { controller: AbortController; finalState: Promise<ScanState<Scan>> } | null = null;
 
 	function finishScan(scan: Scan): ScanState<Scan> {
-		const isSaved = repository.save(scan);
-		// The driver must see this result, not an older one, even when the phone's storage is full.
-		if (!isSaved) repository.retainInMemory(scan);
-		return { phase: "finished", scan, isSaved };
+		return { phase: "finished", scan, isSaved: repository.saveOrRetain(scan) };
 	}
 
 	async function connectAndRead(vehicleId: string, signal: AbortSignal): Promise<ScanState<Scan>> {
 		store.setState({ phase: "connecting" }, true);
-		const { session, vehicle } = await vehicleAccess.connectToVehicle(vehicleId, signal);
-		const event = { id: services.createId(), vehicleId: vehicle.id, startedAt: new Date().toISOString() };
+		const { session, vehicle } = await context.vehicleAccess.connectToVehicle(vehicleId, signal);
+		const event = createVehicleEvent(context, vehicle.id);
 
 		function savePartialReading(partialReading: Scan["reading"]): void {
 			// Saved as failed until it completes, which is the true status if the app is killed now.
@@ -84,7 +82,7 @@ export function createScanStore<Scan extends AnyScan>(
 		const finalState = await connectAndRead(vehicleId, signal).catch(handleInterruption);
 		activeScan = null;
 		store.setState(finalState, true);
-		void connectionStore.refreshBatteryVoltage();
+		void context.connectionStore.refreshBatteryVoltage();
 		return finalState;
 	}
 

@@ -1,6 +1,9 @@
+import { loadCatalog } from "@/domain/catalog/catalog";
 import { createAppContext } from "@/stores/appContext";
 import { createFakeServices } from "../../dev/services/createFakeServices";
 import { seedStorage } from "./seedStorage";
+
+let sharedCatalog = null;
 
 /** Takes the options of `seedStorage` and of `createFakeServices`. */
 export function createTestServices(options = {}) {
@@ -17,6 +20,7 @@ export function createTestServices(options = {}) {
 
 /** The app without its screens, for tests of the stores. */
 export function createTestContext(options = {}) {
+	sharedCatalog ??= loadCatalog();
 	const testServices = createTestServices(options);
-	return { ...testServices, context: createAppContext(testServices.services) };
+	return { ...testServices, context: createAppContext(testServices.services, sharedCatalog) };
 }

@@ -9,7 +9,7 @@ import { getSupportedSensors } from "./supportedPids";
 import { confirmVehicleResponds } from "./vehiclePresence";
 import type { VehicleSession } from "./vehicleSession";
 
-export const SLOW_SENSOR_INTERVAL_MS = 1000;
+const SLOW_SENSOR_INTERVAL_MS = 1000;
 /** For PIDs that are read only to decide whether a normal range applies. */
 const CONDITION_INTERVAL_MS = 5000;
 /** ECUs refresh their values no faster than this, and the pause leaves the JavaScript thread time to draw. */

@@ -1,4 +1,5 @@
 import { type ConnectionFailure, getConnectionFailure } from "@/domain/adapter/connectionFailure";
+import { isSameCar } from "@/domain/vehicle/vehicleIdentity";
 import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import { throwIfAborted, waitForMs } from "@/lib/abort";
 import { type PollOptions, pollSensors } from "@/obd/j1979/sensorPolling";
@@ -64,10 +65,4 @@ export async function streamSensors(
 			await waitForMs(RECONNECT_INTERVAL_MS, signal);
 		}
 	}
-}
-
-/** Cars that report no VIN are told apart by their ECUs and supported PIDs. */
-function isSameCar(expected: VehicleProfile, actual: VehicleProfile): boolean {
-	if (expected.protocol !== actual.protocol || expected.vinPattern !== actual.vinPattern) return false;
-	return expected.vinPattern !== null || JSON.stringify(expected.ecus) === JSON.stringify(actual.ecus);
 }
