@@ -1,11 +1,11 @@
 import { isClearPermitted } from "@/domain/clear/clearConditions";
 import type { ScanMetadata } from "@/domain/scan/scan";
 import type { AppContext } from "@/stores/appContext";
-import { createClearStore } from "@/stores/clearStore";
-import { createCodeScanStore } from "@/stores/codeScanStore";
-import { createModuleScanStore } from "@/stores/moduleScanStore";
-import type { ScanStore } from "@/stores/scanStore";
-import { createSelfTestScanStore } from "@/stores/selfTestScanStore";
+import { createClearStore } from "@/stores/clear/clearStore";
+import { createCodeScanStore } from "@/stores/scans/codeScanStore";
+import { createModuleScanStore } from "@/stores/scans/moduleScanStore";
+import type { ScanStore } from "@/stores/scans/scanStore";
+import { createSelfTestScanStore } from "@/stores/scans/selfTestScanStore";
 import type { VehicleControls } from "../simulator/vehicle/vehicle";
 
 const TRIP_DISTANCE_KM = 50;

@@ -4,10 +4,10 @@ import type { Services } from "@/services/services";
 import { createStorage, type Storage } from "@/storage/storage";
 import { type AdapterLog, createAdapterLog } from "./adapterLog";
 import { type CarDisplayStore, createCarDisplayStore } from "./carDisplayStore";
-import { type ConnectionStore, createConnectionStore } from "./connectionStore";
+import { type ConnectionStore, createConnectionStore } from "./connection/connectionStore";
+import { createVehicleAccess, type VehicleAccess } from "./connection/vehicleAccess";
 import { createLiveData, type LiveData } from "./liveData/liveData";
 import { createSettingsStore, type SettingsStore } from "./settingsStore";
-import { createVehicleAccess, type VehicleAccess } from "./vehicleAccess";
 import { createVehicleStore, type VehicleStore } from "./vehicleStore";
 
 /** What every feature's store is built on. */

@@ -6,7 +6,7 @@ import { type Backup, createBackup } from "@/storage/backup/createBackup";
 import { type BackupRejection, readBackup } from "@/storage/backup/readBackup";
 import { type RestoreResult, restoreRecords } from "@/storage/backup/restoreRecords";
 import type { CoreContext } from "./appContext";
-import { mergeFixChecks } from "./fixCheckMerge";
+import { mergeFixChecks } from "./fixCheck/fixCheckMerge";
 
 type BackupState =
 	| { phase: "idle" }

@@ -5,7 +5,7 @@ import { listRecordsByRepository } from "@/test/storageFixture";
 import { createTestContext } from "@/test/testContext";
 import { buildScenarioAdapter } from "../../dev/sampleData/scenarioRecords";
 import { clearAllData } from "./clearAllData";
-import { createCodeScanStore } from "./codeScanStore";
+import { createCodeScanStore } from "./scans/codeScanStore";
 
 jest.useFakeTimers();
 

@@ -7,7 +7,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { findRememberedAdapter } from "@/storage/queries";
 import type { Storage } from "@/storage/storage";
 import type { AppContext } from "./appContext";
-import { type Connection, getAttemptedAdapter } from "./connectionStore";
+import { type Connection, getAttemptedAdapter } from "./connection/connectionStore";
 
 export const AppContextProvider = createContext<AppContext | null>(null);
 

@@ -1,5 +1,5 @@
-import { createClearStore } from "@/stores/clearStore";
-import { createCodeScanStore } from "@/stores/codeScanStore";
+import { createClearStore } from "@/stores/clear/clearStore";
+import { createCodeScanStore } from "@/stores/scans/codeScanStore";
 import { createTestContext } from "./testContext";
 
 /** Longer than any operation, including its timeouts and recoveries. */

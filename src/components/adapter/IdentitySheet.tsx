@@ -10,8 +10,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { VehicleRow } from "@/components/vehicle/VehicleRow";
 import { getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
+import type { IdentityQuestion } from "@/stores/connection/vehicleAccess";
 import { useVehicles } from "@/stores/hooks";
-import type { IdentityQuestion } from "@/stores/vehicleAccess";
 
 interface IdentitySheetProps {
 	question: IdentityQuestion;

@@ -5,7 +5,7 @@ import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import { getClearOutcome } from "@/domain/clear/clearOutcome";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useCurrentFixChecks } from "@/stores/fixCheckHooks";
+import { useCurrentFixChecks } from "@/stores/fixCheck/fixCheckHooks";
 import { useStorageQuery } from "@/stores/hooks";
 import { FixCheckCard } from "./FixCheckCard";
 import { CLEAR_OUTCOME_APPEARANCE } from "./fixCheckAppearance";

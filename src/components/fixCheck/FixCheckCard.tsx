@@ -12,7 +12,7 @@ import type { FixCheckStatus } from "@/domain/fixCheck/fixCheckStatus";
 import { describeFixCheck } from "@/domain/fixCheck/fixCheckText";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
-import { useUntestedFixNowCodes } from "@/stores/fixCheckHooks";
+import { useUntestedFixNowCodes } from "@/stores/fixCheck/fixCheckHooks";
 import { useSettings } from "@/stores/hooks";
 import type { ColorName } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";

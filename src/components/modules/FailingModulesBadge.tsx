@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/Badge";
 import { describeFailingModules } from "@/domain/modules/moduleText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
-import { useFailingModules } from "@/stores/moduleHooks";
+import { useFailingModules } from "@/stores/results/moduleHooks";
 import { MODULE_ICON, TONE_BY_CODE_STATUS } from "./moduleAppearance";
 
 /** Renders nothing unless a module code is failing now. */

@@ -6,7 +6,7 @@ import { describeFailingModules, formatFailingSystems } from "@/domain/modules/m
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDay } from "@/lib/dateFormat";
-import { useFailingModules } from "@/stores/moduleHooks";
+import { useFailingModules } from "@/stores/results/moduleHooks";
 import { MODULE_ICON } from "./moduleAppearance";
 
 /** Goes beside the engine's headline. Renders nothing unless a module code is failing now. */

@@ -5,7 +5,7 @@ import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import type { ScanMetadata } from "@/domain/scan/scan";
 import type { AppContext } from "@/stores/appContext";
 import { useAppContext } from "@/stores/hooks";
-import type { ScanState, ScanStore } from "@/stores/scanStore";
+import type { ScanState, ScanStore } from "@/stores/scans/scanStore";
 import { useHaptics } from "@/theme/useHaptics";
 
 interface ScanOptions<Scan> {

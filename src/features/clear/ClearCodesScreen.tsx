@@ -12,7 +12,7 @@ import { StepRow, type StepState } from "@/components/ui/StepRow";
 import { useScreenAwake } from "@/components/ui/useScreenAwake";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
-import { createClearStore } from "@/stores/clearStore";
+import { createClearStore } from "@/stores/clear/clearStore";
 import { useAppContext, useVehicle } from "@/stores/hooks";
 import { ClearBlockedScreen } from "./components/ClearBlockedScreen";
 import { ClearDialog } from "./components/ClearDialog";

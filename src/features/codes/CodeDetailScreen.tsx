@@ -7,7 +7,7 @@ import { findCodeSensorSet } from "@/domain/liveData/sensorPresets";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useAppContext, useVehicle } from "@/stores/hooks";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 import { CodePage } from "./components/CodePage";
 import { FreezeFrameSection } from "./components/FreezeFrameSection";
 

@@ -19,7 +19,7 @@ import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 import { CodeSections } from "./components/CodeSections";
 
 export function CodeResultsScreen({ navigation, route }: StackScreenProps<"CodeResults">): ReactNode {

@@ -14,7 +14,7 @@ import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
-import { useCurrentFixChecks } from "@/stores/fixCheckHooks";
+import { useCurrentFixChecks } from "@/stores/fixCheck/fixCheckHooks";
 import { useAppContext, useSettings, useStorageQuery, useVehicle } from "@/stores/hooks";
 import { ObservationList } from "./components/ObservationList";
 import { OpenFaultBanner } from "./components/OpenFaultBanner";

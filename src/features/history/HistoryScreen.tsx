@@ -14,8 +14,8 @@ import { filterHistoryEntries, HISTORY_FILTERS, type HistoryFilter, isInSameMont
 import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
-import { useHistoryRecords } from "@/stores/historyRecords";
 import { useVehicle } from "@/stores/hooks";
+import { useHistoryRecords } from "@/stores/results/historyRecords";
 import { EntryMenu } from "./components/EntryMenu";
 import { EntryRow } from "./components/EntryRow";
 

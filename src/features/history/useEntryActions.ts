@@ -14,7 +14,7 @@ import { buildSelfTestDocument } from "@/domain/selfTests/selfTestDocument";
 import { buildUsedCarDocument } from "@/domain/usedCar/usedCarDocument";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { useAppContext, useSettings } from "@/stores/hooks";
-import { findPreviousSelfTestScan } from "@/stores/selfTestQueries";
+import { findPreviousSelfTestScan } from "@/stores/results/selfTestQueries";
 
 const SCAN_ROUTES = {
 	codeScan: "CodeResults",

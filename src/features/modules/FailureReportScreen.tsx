@@ -13,7 +13,7 @@ import { buildFailureReport } from "@/domain/modules/moduleDocuments";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useModuleScan } from "@/stores/moduleHooks";
+import { useModuleScan } from "@/stores/results/moduleHooks";
 
 /** Shows the whole report before it is shared. The report is never saved, so leaving the screen discards it. */
 export function FailureReportScreen({ navigation, route }: StackScreenProps<"FailureReport">): ReactNode {

@@ -21,7 +21,7 @@ import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { joinSummary } from "@/lib/text";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useFailingModules, useModuleScan } from "@/stores/moduleHooks";
+import { useFailingModules, useModuleScan } from "@/stores/results/moduleHooks";
 import { ModuleIntro } from "./components/ModuleIntro";
 import { ModuleList } from "./components/ModuleList";
 import { ModuleMap } from "./components/ModuleMap";

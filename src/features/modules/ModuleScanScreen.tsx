@@ -14,7 +14,7 @@ import type { StopReason } from "@/domain/modules/moduleScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import type { AddressProgress } from "@/obd/modules/moduleScanner";
-import { createModuleScanStore } from "@/stores/moduleScanStore";
+import { createModuleScanStore } from "@/stores/scans/moduleScanStore";
 import { ModuleMap } from "./components/ModuleMap";
 import { ScanBlockedScreen } from "./components/ScanBlockedScreen";
 import { ScanProgress } from "./components/ScanProgress";

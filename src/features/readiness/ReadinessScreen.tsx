@@ -11,8 +11,8 @@ import { getVehicleName } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useDiagnosis } from "@/stores/useDiagnosis";
-import { useReadiness } from "@/stores/useReadiness";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
+import { useReadiness } from "@/stores/results/useReadiness";
 import { ReadinessResult } from "./components/ReadinessResult";
 
 export function ReadinessScreen({ navigation, route }: StackScreenProps<"Readiness">): ReactNode {

@@ -17,8 +17,8 @@ import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { listCurrentModuleScans } from "@/storage/queries";
 import { useSettings, useStorageQuery, useVehicle } from "@/stores/hooks";
-import { useDiagnosis } from "@/stores/useDiagnosis";
-import { useReadiness } from "@/stores/useReadiness";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
+import { useReadiness } from "@/stores/results/useReadiness";
 import { SectionPreview } from "./components/SectionPreview";
 
 /** Shows everything that the PDF will hold before it is shared. */

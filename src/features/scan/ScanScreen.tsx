@@ -6,8 +6,8 @@ import { useScan } from "@/components/scan/useScan";
 import { countReadSteps, EMPTY_CODE_READING, READING_STEPS } from "@/domain/codes/codeScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
-import { createCodeScanStore } from "@/stores/codeScanStore";
 import { useVehicle } from "@/stores/hooks";
+import { createCodeScanStore } from "@/stores/scans/codeScanStore";
 
 const RESULT_ROUTES = {
 	codes: "CodeResults",

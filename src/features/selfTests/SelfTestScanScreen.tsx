@@ -6,7 +6,7 @@ import type { SelfTestReading } from "@/domain/selfTests/selfTestScan";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { createSelfTestScanStore } from "@/stores/selfTestScanStore";
+import { createSelfTestScanStore } from "@/stores/scans/selfTestScanStore";
 import { SystemSteps } from "./components/SystemSteps";
 
 function getProgress({ records, unreadMonitorIds }: SelfTestReading): number {

@@ -13,7 +13,7 @@ import { buildSelfTestDocument } from "@/domain/selfTests/selfTestDocument";
 import { t } from "@/i18n";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useSettings, useVehicle } from "@/stores/hooks";
-import { useSelfTestEvaluation } from "@/stores/selfTestQueries";
+import { useSelfTestEvaluation } from "@/stores/results/selfTestQueries";
 import { SelfTestResults } from "./components/SelfTestResults";
 
 export function SelfTestsScreen({ navigation, route }: StackScreenProps<"SelfTests">): ReactNode {

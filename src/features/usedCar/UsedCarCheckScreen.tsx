@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { StackScreenProps } from "@/navigation/routes";
 import { useVehicle } from "@/stores/hooks";
-import { useCodeScan } from "@/stores/useCodeScan";
+import { useCodeScan } from "@/stores/results/useCodeScan";
 import { UsedCarIntro } from "./components/UsedCarIntro";
 import { UsedCarResult } from "./components/UsedCarResult";
 

@@ -1,8 +1,8 @@
 import { findCodeSensorSet, resolveSensorSet, SENSOR_PRESETS } from "@/domain/liveData/sensorPresets";
 import { MAX_SELECTED_SENSOR_COUNT } from "@/domain/liveData/sensorSelection";
 import { getSupportedSensors } from "@/obd/j1979/supportedPids";
+import type { IdentifiedSession } from "@/stores/connection/vehicleAccess";
 import type { CoreContext } from "../appContext";
-import type { IdentifiedSession } from "../vehicleAccess";
 
 export interface LiveSelection {
 	/** In display order. Empty only when the car supports no sensor. */

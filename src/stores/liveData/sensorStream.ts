@@ -4,7 +4,7 @@ import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import { throwIfAborted, waitForMs } from "@/lib/abort";
 import { type PollOptions, pollSensors } from "@/obd/j1979/sensorPolling";
 import type { VehicleSession } from "@/obd/j1979/vehicleSession";
-import type { VehicleAccess } from "../vehicleAccess";
+import type { VehicleAccess } from "@/stores/connection/vehicleAccess";
 
 const RECONNECT_INTERVAL_MS = 3000;
 export const MAX_RECONNECT_ATTEMPT_COUNT = 5;

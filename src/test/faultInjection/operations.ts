@@ -1,7 +1,7 @@
 import { REQUIRED_CLEAN_SCAN_COUNT } from "@/domain/fixCheck/fixCheck";
-import { createClearStore } from "@/stores/clearStore";
-import { createCodeScanStore } from "@/stores/codeScanStore";
-import { createModuleScanStore } from "@/stores/moduleScanStore";
+import { createClearStore } from "@/stores/clear/clearStore";
+import { createCodeScanStore } from "@/stores/scans/codeScanStore";
+import { createModuleScanStore } from "@/stores/scans/moduleScanStore";
 import { waitUntil, waitUntilIdle } from "./fakeClock";
 import { createSimulatedUser } from "./simulatedUser";
 import { listEcuCodes } from "./testCars";

@@ -13,7 +13,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { ValueRow } from "@/components/ui/ValueRow";
 import type { Adapter } from "@/domain/adapter/adapter";
 import { t } from "@/i18n";
-import type { Connection, VehicleLink } from "@/stores/connectionStore";
+import type { Connection, VehicleLink } from "@/stores/connection/connectionStore";
 import { useAppContext, useConnection } from "@/stores/hooks";
 
 function describeVehicleLink(link: VehicleLink): string {

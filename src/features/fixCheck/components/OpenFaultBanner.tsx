@@ -6,7 +6,7 @@ import { isFaultFree } from "@/domain/codes/diagnosis";
 import { describeHeadlineWithCode } from "@/domain/codes/diagnosisText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 
 /** The headline of the latest scan, so that a fix that held never hides another fault. Renders nothing without one. */
 export function OpenFaultBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {

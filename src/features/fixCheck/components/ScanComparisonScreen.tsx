@@ -14,7 +14,7 @@ import { compareWithPreviousScan } from "@/domain/fixCheck/scanComparison";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { useScansToCompare } from "@/stores/fixCheckHooks";
+import { useScansToCompare } from "@/stores/fixCheck/fixCheckHooks";
 import { OpenFaultBanner } from "./OpenFaultBanner";
 
 /** The result of Verify fix when the scan tested no Fix Check. */

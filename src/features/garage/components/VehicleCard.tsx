@@ -9,7 +9,7 @@ import { VehicleIllustration } from "@/components/vehicle/VehicleIllustration";
 import { formatVehicleModel, getVehicleName, type Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDay } from "@/lib/dateFormat";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 import { OpenCodeBadges } from "./OpenCodeBadges";
 
 export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress(): void }): ReactNode {

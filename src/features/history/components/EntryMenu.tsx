@@ -10,8 +10,8 @@ import type { HistoryEntry } from "@/domain/history/historyEntry";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/lib/dateFormat";
-import { deleteHistoryEntry } from "@/stores/historyRecords";
 import { useAppContext } from "@/stores/hooks";
+import { deleteHistoryEntry } from "@/stores/results/historyRecords";
 import { summarizeEntry } from "../entrySummary";
 import { useEntryActions } from "../useEntryActions";
 

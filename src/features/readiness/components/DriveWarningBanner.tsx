@@ -5,7 +5,7 @@ import { useCurrentDate } from "@/components/ui/useCurrentDate";
 import type { Diagnosis } from "@/domain/codes/diagnosis";
 import { findDriveWarning } from "@/domain/readiness/driveWarning";
 import { t } from "@/i18n";
-import { useCurrentFixChecks, useUntestedFixNowCodes } from "@/stores/fixCheckHooks";
+import { useCurrentFixChecks, useUntestedFixNowCodes } from "@/stores/fixCheck/fixCheckHooks";
 
 interface DriveWarningBannerProps {
 	diagnosis: Diagnosis;

@@ -19,7 +19,7 @@ import { formatVehicleModel, getVehicleName, type Vehicle } from "@/domain/vehic
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
 import { useVehicles } from "@/stores/hooks";
-import { useCodeScan } from "@/stores/useCodeScan";
+import { useCodeScan } from "@/stores/results/useCodeScan";
 
 const CHECKED_SIGNS = [
 	{ sign: "recentClear", icon: Eraser },

@@ -5,7 +5,7 @@ import { URGENCY_APPEARANCE } from "@/components/codes/urgencyAppearance";
 import { type Diagnosis, isFaultFree } from "@/domain/codes/diagnosis";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 import { DashboardTile } from "./DashboardTile";
 
 function getSummary(diagnosis: Diagnosis | null): string {

@@ -8,7 +8,7 @@ import { describeHeadlineWithCode } from "@/domain/codes/diagnosisText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { formatRelativeDateTime } from "@/lib/dateFormat";
-import { useDiagnosis } from "@/stores/useDiagnosis";
+import { useDiagnosis } from "@/stores/results/useDiagnosis";
 
 export function HeadlineBanner({ vehicle }: { vehicle: Vehicle }): ReactNode {
 	const navigation = useNavigation();

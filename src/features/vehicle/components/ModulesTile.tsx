@@ -6,7 +6,7 @@ import type { ModuleScan } from "@/domain/modules/moduleScan";
 import { describeModuleCodes, describeReadCount } from "@/domain/modules/moduleText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useFailingModules, useModuleScan } from "@/stores/moduleHooks";
+import { useFailingModules, useModuleScan } from "@/stores/results/moduleHooks";
 import type { Tone } from "@/theme/tokens";
 import { DashboardTile } from "./DashboardTile";
 

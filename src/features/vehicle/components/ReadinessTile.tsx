@@ -6,7 +6,7 @@ import { isReadinessApplicable } from "@/domain/readiness/readiness";
 import { summarizeReadinessVerdict } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useReadiness } from "@/stores/useReadiness";
+import { useReadiness } from "@/stores/results/useReadiness";
 import { DashboardTile } from "./DashboardTile";
 
 export function ReadinessTile({ vehicle }: { vehicle: Vehicle }): ReactNode {

@@ -5,7 +5,7 @@ import { SELF_TEST_APPEARANCE } from "@/components/selfTests/selfTestAppearance"
 import { describeSelfTestVerdict } from "@/domain/selfTests/evaluationText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useSelfTestEvaluation } from "@/stores/selfTestQueries";
+import { useSelfTestEvaluation } from "@/stores/results/selfTestQueries";
 import { DashboardTile } from "./DashboardTile";
 
 export function SelfTestsTile({ vehicle }: { vehicle: Vehicle }): ReactNode {

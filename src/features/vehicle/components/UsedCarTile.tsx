@@ -6,7 +6,7 @@ import { evaluateUsedCar } from "@/domain/usedCar/usedCarCheck";
 import { summarizeUsedCarVerdict } from "@/domain/usedCar/usedCarText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
-import { useCodeScan } from "@/stores/useCodeScan";
+import { useCodeScan } from "@/stores/results/useCodeScan";
 import { DashboardTile } from "./DashboardTile";
 
 export function UsedCarTile({ vehicle }: { vehicle: Vehicle }): ReactNode {

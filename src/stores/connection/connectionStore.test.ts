@@ -1,6 +1,6 @@
 import { findRememberedAdapter } from "@/storage/queries";
 import { createTestContext } from "@/test/testContext";
-import { buildScenarioAdapter } from "../../dev/sampleData/scenarioRecords";
+import { buildScenarioAdapter } from "../../../dev/sampleData/scenarioRecords";
 
 jest.useFakeTimers();
 

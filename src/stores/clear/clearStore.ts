@@ -10,11 +10,11 @@ import {
 import type { CodeScan } from "@/domain/codes/codeScan";
 import { throwIfAborted, waitForMs } from "@/lib/abort";
 import { hasHybridBattery, readClearConditions } from "@/obd/j1979/clearConditionsReader";
-import type { AppContext } from "./appContext";
+import type { AppContext } from "@/stores/appContext";
+import type { IdentifiedSession } from "@/stores/connection/vehicleAccess";
+import { defineCodeScan } from "@/stores/scans/codeScanStore";
+import { createScanStore, type ScanState } from "@/stores/scans/scanStore";
 import { type ClearTarget, requestClear } from "./clearRequest";
-import { defineCodeScan } from "./codeScanStore";
-import { createScanStore, type ScanState } from "./scanStore";
-import type { IdentifiedSession } from "./vehicleAccess";
 
 const POLLING_INTERVAL_MS = 1000;
 

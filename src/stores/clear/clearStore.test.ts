@@ -2,7 +2,7 @@ import { getClearOutcome } from "@/domain/clear/clearOutcome";
 import { createStorage } from "@/storage/storage";
 import { buildVehicle } from "@/test/builders";
 import { createClearDriver, settleOperations } from "@/test/clearDriver";
-import { overrideEngineEcu, SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
+import { overrideEngineEcu, SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

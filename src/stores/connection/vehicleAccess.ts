@@ -5,9 +5,9 @@ import type { VehicleProfile } from "@/domain/vehicle/vehicleProfile";
 import { AbortError, rejectOnAbort } from "@/lib/abort";
 import type { VehicleSession } from "@/obd/j1979/vehicleSession";
 import type { Storage } from "@/storage/storage";
+import type { VehicleStore } from "@/stores/vehicleStore";
 import type { ConnectionStore } from "./connectionStore";
 import { createPromptStore, type PromptStore } from "./promptStore";
-import type { VehicleStore } from "./vehicleStore";
 
 export interface IdentityQuestion {
 	requestedVehicle: Vehicle;

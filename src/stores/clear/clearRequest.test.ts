@@ -1,6 +1,6 @@
 import { getClearOutcome } from "@/domain/clear/clearOutcome";
 import { createClearDriver, settleOperations } from "@/test/clearDriver";
-import { overrideEngineEcu, SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
+import { overrideEngineEcu, SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
 
 const CLEAR_PATTERN = /^04$/;
 /** The last command before service 04. */

@@ -1,7 +1,7 @@
 import type { CodeScan, CodeScanType } from "@/domain/codes/codeScan";
 import { readCodes } from "@/obd/j1979/codeReader";
-import type { AppContext } from "./appContext";
-import { updateFixChecks } from "./fixCheckUpdates";
+import type { AppContext } from "@/stores/appContext";
+import { updateFixChecks } from "@/stores/fixCheck/fixCheckUpdates";
 import { createScanStore, type ScanDefinition, type ScanStore } from "./scanStore";
 
 export function defineCodeScan(context: AppContext, type: CodeScanType): ScanDefinition<CodeScan> {

@@ -2,7 +2,7 @@ import { type Diagnosis, diagnoseScan } from "@/domain/codes/diagnosis";
 import { mergeOpenCodes } from "@/domain/codes/openCodes";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { listOpenCodeScans } from "@/storage/queries";
-import { useAppContext, useStorageQuery } from "./hooks";
+import { useAppContext, useStorageQuery } from "@/stores/hooks";
 
 /** Diagnoses the scan `scanId` as it was read or, without one, the vehicle's open codes. Null without a scan. */
 export function useDiagnosis(vehicle: Vehicle | null, scanId?: string): Diagnosis | null {

@@ -3,7 +3,7 @@ import { isFullyRead } from "@/domain/codes/openCodes";
 import { rateCodes } from "@/domain/codes/ratedCode";
 import type { FixCheck } from "@/domain/fixCheck/fixCheck";
 import { type FixCheckStatus, listCurrentFixChecks, listUntestedFixNowCodes } from "@/domain/fixCheck/fixCheckStatus";
-import { useAppContext, useStorageQuery, useVehicle } from "./hooks";
+import { useAppContext, useStorageQuery, useVehicle } from "@/stores/hooks";
 
 /** In order of precedence. */
 export function useCurrentFixChecks(vehicleId: string, now: Date): FixCheckStatus[] {

@@ -1,6 +1,6 @@
 import { evaluateCurrentReadiness, evaluateReadiness, type Readiness } from "@/domain/readiness/readiness";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
-import { useStorageQuery } from "./hooks";
+import { useStorageQuery } from "@/stores/hooks";
 import { useCodeScan } from "./useCodeScan";
 
 /** Evaluates the scan `scanId` as it was read or, without one, the vehicle's current state. Null without a scan. */

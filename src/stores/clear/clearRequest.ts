@@ -3,10 +3,10 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import { throwIfAborted, waitForMs } from "@/lib/abort";
 import { type ClearAttempt, clearCodes } from "@/obd/j1979/clearCodes";
 import { readCodes } from "@/obd/j1979/codeReader";
-import type { CoreContext } from "./appContext";
-import { updateFixChecks } from "./fixCheckUpdates";
-import type { IdentifiedSession } from "./vehicleAccess";
-import { createVehicleEvent } from "./vehicleEvent";
+import type { CoreContext } from "@/stores/appContext";
+import type { IdentifiedSession } from "@/stores/connection/vehicleAccess";
+import { updateFixChecks } from "@/stores/fixCheck/fixCheckUpdates";
+import { createVehicleEvent } from "@/stores/scans/vehicleEvent";
 
 /** An ECU can acknowledge a clear before it has finished erasing its memory. */
 const ERASE_DURATION_MS = 1000;

@@ -1,7 +1,7 @@
 import { evaluateSelfTests, type SelfTestEvaluation } from "@/domain/selfTests/evaluation";
 import type { SelfTestScan } from "@/domain/selfTests/selfTestScan";
 import type { Storage } from "@/storage/storage";
-import { useStorageQuery } from "./hooks";
+import { useStorageQuery } from "@/stores/hooks";
 
 /** Returns the latest scan before `scan` that has results, without reading the older ones. */
 export function findPreviousSelfTestScan(storage: Storage, scan: SelfTestScan): SelfTestScan | null {

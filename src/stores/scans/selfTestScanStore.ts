@@ -1,6 +1,6 @@
 import type { SelfTestScan } from "@/domain/selfTests/selfTestScan";
 import { readSelfTests } from "@/obd/j1979/selfTestReader";
-import type { AppContext } from "./appContext";
+import type { AppContext } from "@/stores/appContext";
 import { createScanStore, type ScanStore } from "./scanStore";
 
 export function createSelfTestScanStore(context: AppContext): ScanStore<SelfTestScan> {

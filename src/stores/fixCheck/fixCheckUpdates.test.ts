@@ -1,7 +1,7 @@
 import { evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
 import { createStorage } from "@/storage/storage";
 import { createClearDriver } from "@/test/clearDriver";
-import { overrideEngineEcu, SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
+import { overrideEngineEcu, SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

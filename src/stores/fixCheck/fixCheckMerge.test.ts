@@ -1,10 +1,10 @@
 import { createObservation } from "@/domain/fixCheck/fixCheck";
 import { addObservation, evaluateFixCheck } from "@/domain/fixCheck/fixCheckStatus";
+import { createBackupStore } from "@/stores/backupStore";
 import { buildVehicle } from "@/test/builders";
 import { buildFixCheck, buildScanAtDistance } from "@/test/fixCheckBuilders";
 import { createBackupText, createStorageFixture } from "@/test/storageFixture";
 import { createTestContext } from "@/test/testContext";
-import { createBackupStore } from "./backupStore";
 
 const vehicle = buildVehicle();
 

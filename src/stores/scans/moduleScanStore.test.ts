@@ -1,7 +1,7 @@
 import { buildVehicle } from "@/test/builders";
 import { settleWithFakeTimers } from "@/test/settleWithFakeTimers";
 import { createTestContext } from "@/test/testContext";
-import { SCENARIOS } from "../../dev/simulator/scenarios/scenarios";
+import { SCENARIOS } from "../../../dev/simulator/scenarios/scenarios";
 import { createModuleScanStore } from "./moduleScanStore";
 
 jest.useFakeTimers();

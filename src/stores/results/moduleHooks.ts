@@ -1,7 +1,7 @@
 import { type FailingModule, listFailingModules } from "@/domain/modules/failingModules";
 import type { ModuleScan } from "@/domain/modules/moduleScan";
 import { listCurrentModuleScans } from "@/storage/queries";
-import { useStorageQuery } from "./hooks";
+import { useStorageQuery } from "@/stores/hooks";
 
 /** Returns the module scan `scanId` or, without one, the vehicle's latest. */
 export function useModuleScan(vehicleId: string, scanId?: string): ModuleScan | null {

@@ -3,8 +3,8 @@ import { type ConnectionFailure, getConnectionFailure } from "@/domain/adapter/c
 import type { ScanMetadata } from "@/domain/scan/scan";
 import { AbortError } from "@/lib/abort";
 import type { Repository } from "@/storage/repository";
-import type { AppContext } from "./appContext";
-import type { IdentifiedSession } from "./vehicleAccess";
+import type { AppContext } from "@/stores/appContext";
+import type { IdentifiedSession } from "@/stores/connection/vehicleAccess";
 import { createVehicleEvent } from "./vehicleEvent";
 
 type AnyScan = ScanMetadata & { reading: unknown };

@@ -4,7 +4,7 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import type { DriveCheck } from "@/domain/readiness/driveChecklist";
 import type { DriveSensors } from "@/domain/readiness/driveConditions";
 import { readDriveSensors } from "@/obd/j1979/driveSensorReader";
-import type { AppContext } from "./appContext";
+import type { AppContext } from "@/stores/appContext";
 import { defineCodeScan } from "./codeScanStore";
 import { createScanStore, type ScanState } from "./scanStore";
 

@@ -2,7 +2,7 @@ import { buildKnownModules } from "@/domain/modules/knownModules";
 import type { ModuleReading, ModuleScan, ModuleScanMode, StopReason } from "@/domain/modules/moduleScan";
 import { type AddressProgress, scanModules } from "@/obd/modules/moduleScanner";
 import { ScanStoppedError } from "@/obd/modules/scanStop";
-import type { AppContext } from "./appContext";
+import type { AppContext } from "@/stores/appContext";
 import { createScanStore, type ReadRequest, type ScanStore } from "./scanStore";
 
 interface ModuleScanOptions {

@@ -1,7 +1,7 @@
 import type { HistoryEntry, HistoryRecords } from "@/domain/history/historyEntry";
 import type { Storage } from "@/storage/storage";
-import { useStorageQuery } from "./hooks";
-import { deleteRecording } from "./liveData/savedRecordings";
+import { useStorageQuery } from "@/stores/hooks";
+import { deleteRecording } from "@/stores/liveData/savedRecordings";
 
 export function useHistoryRecords(vehicleId: string): HistoryRecords {
 	return {

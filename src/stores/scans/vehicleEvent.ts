@@ -1,5 +1,5 @@
 import type { VehicleEvent } from "@/domain/scan/scan";
-import type { CoreContext } from "./appContext";
+import type { CoreContext } from "@/stores/appContext";
 
 /**
  * Records are ordered by `startedAt`. If the phone's clock has gone back, the event is dated just after the vehicle's

@@ -4,7 +4,7 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import { hasAllCodes } from "@/domain/codes/diagnosis";
 import { createObservation, type Observation } from "@/domain/fixCheck/fixCheck";
 import { addObservation } from "@/domain/fixCheck/fixCheckStatus";
-import type { CoreContext } from "./appContext";
+import type { CoreContext } from "@/stores/appContext";
 
 /** Adds `scan` to its vehicle's Fix Checks. The first full read after a clear also verifies that clear. */
 export function updateFixChecks(context: CoreContext, scan: CodeScan): void {
