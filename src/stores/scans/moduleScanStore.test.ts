@@ -25,7 +25,7 @@ it("saves nothing for a scan that was blocked", async () => {
 
 it("saves the scan once for each of six modules and once at the end", async () => {
 	const testContext = createTestContext({ scenario: "misfire" });
-	const save = jest.spyOn(testContext.context.storage.moduleScans, "save");
+	const save = jest.spyOn(testContext.context.storage.moduleScans, "saveOrRetain");
 
 	await runScan(testContext);
 

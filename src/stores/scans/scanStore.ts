@@ -31,6 +31,8 @@ export interface ScanDefinition<Scan extends AnyScan> {
 	repository: Repository<Scan>;
 	readVehicle(request: ReadRequest<Scan["reading"]>): Promise<Scan["reading"]>;
 	buildScan(metadata: ScanMetadata, reading: Scan["reading"]): Scan;
+	/** Runs after every save, partial ones included, so that its effect survives an app that is killed mid-scan. */
+	onScanUpdate?(scan: Scan): void;
 }
 
 export interface ScanStore<Scan> extends StoreApi<ScanState<Scan>> {
@@ -42,13 +44,15 @@ export interface ScanStore<Scan> extends StoreApi<ScanState<Scan>> {
 /** Runs one scan at a time: connects, identifies the vehicle, reads it and saves each part as it arrives. */
 export function createScanStore<Scan extends AnyScan>(
 	context: AppContext,
-	{ repository, readVehicle, buildScan }: ScanDefinition<Scan>,
+	{ repository, readVehicle, buildScan, onScanUpdate }: ScanDefinition<Scan>,
 ): ScanStore<Scan> {
 	const store = createStore<ScanState<Scan>>(() => ({ phase: "idle" }));
 	let activeScan: { controller: AbortController; finalState: Promise<ScanState<Scan>> } | null = null;
 
 	function finishScan(scan: Scan): ScanState<Scan> {
-		return { phase: "finished", scan, isSaved: repository.saveOrRetain(scan) };
+		const isSaved = repository.saveOrRetain(scan);
+		onScanUpdate?.(scan);
+		return { phase: "finished", scan, isSaved };
 	}
 
 	async function connectAndRead(vehicleId: string, signal: AbortSignal): Promise<ScanState<Scan>> {
@@ -59,7 +63,8 @@ export function createScanStore<Scan extends AnyScan>(
 		function savePartialReading(partialReading: Scan["reading"]): void {
 			// Saved as failed until it completes, which is the true status if the app is killed now.
 			const scan = buildScan({ ...event, status: "failed", failure: null }, partialReading);
-			repository.save(scan);
+			repository.saveOrRetain(scan);
+			onScanUpdate?.(scan);
 			store.setState({ phase: "reading", scan }, true);
 		}
 
