@@ -1,6 +1,6 @@
 import type { z } from "zod";
 import type { KeyValueStore } from "@/services/keyValueStore";
-import { createKeyIndex, createUncachedKeyIndex, formatStorageKey, type RecordKey } from "./keyIndex";
+import { createKeyIndex, createUncachedKeyIndex, formatStorageKey, type KeyGroups, type RecordKey } from "./keyIndex";
 import { parseRecord, serializeRecord } from "./recordFormat";
 
 interface RepositoryDefinition<Item> {
@@ -14,7 +14,7 @@ interface RepositoryDefinition<Item> {
 
 export interface RepositoryDependencies {
 	keyValueStore: KeyValueStore;
-	storageKeys: string[];
+	keyGroups: KeyGroups;
 	isOwnerRemoved(ownerId: string): boolean;
 	onChange(): void;
 	onWriteSuccess(): void;
@@ -61,9 +61,9 @@ export interface Repository<Item> {
 
 export function createRepository<Item>(
 	{ name, schema, getKey, areKeysCached = true }: RepositoryDefinition<Item>,
-	{ keyValueStore, storageKeys, isOwnerRemoved, onChange, onWriteSuccess, onWriteFailure }: RepositoryDependencies,
+	{ keyValueStore, keyGroups, isOwnerRemoved, onChange, onWriteSuccess, onWriteFailure }: RepositoryDependencies,
 ): Repository<Item> {
-	const keyIndex = areKeysCached ? createKeyIndex(name, storageKeys) : createUncachedKeyIndex(name, keyValueStore);
+	const keyIndex = areKeysCached ? createKeyIndex(name, keyGroups) : createUncachedKeyIndex(name, keyValueStore);
 	const recordCache = new Map<string, Item | null>();
 	const retainedRecords = new Map<string, Item>();
 	const unreadableKeys = new Set<string>();

@@ -2,7 +2,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { createEmitter } from "@/lib/emitter";
 import type { KeyValueStore } from "@/services/keyValueStore";
 import { createChangeNotifier } from "./changeNotifier";
-import { parseStorageKey } from "./keyIndex";
+import { parseStorageKey, readKeyGroups } from "./keyIndex";
 import { createRepositories, type Repositories } from "./repositories";
 import type { Repository } from "./repository";
 
@@ -34,7 +34,7 @@ export function createStorage(keyValueStore: KeyValueStore): Storage {
 	const removedOwnerIds = new Set<string>();
 	const repositories = createRepositories({
 		keyValueStore,
-		storageKeys: keyValueStore.getAllKeys(),
+		keyGroups: readKeyGroups(keyValueStore),
 		isOwnerRemoved: (ownerId) => removedOwnerIds.has(ownerId),
 		onChange: changes.notifyChange,
 		onWriteSuccess: saveRetained,

@@ -7,15 +7,15 @@ import { costTierSchema, ratedUrgencySchema, vehicleSystemSchema } from "./codeI
 const fuelsSchema = z.array(fuelSchema).nonempty().optional();
 
 /** Most likely cause first. */
-const causesSchema = z.array(z.strictObject({ text: z.string(), cost: costTierSchema, fuels: fuelsSchema })).nonempty();
+const causesSchema = z.array(z.object({ text: z.string(), cost: costTierSchema, fuels: fuelsSchema })).nonempty();
 
 /** The first item that applies to the vehicle's fuel is shown. */
 const firstChecksSchema = z
-	.array(z.strictObject({ text: z.string(), cost: costTierSchema, minutes: z.int().positive(), fuels: fuelsSchema }))
+	.array(z.object({ text: z.string(), cost: costTierSchema, minutes: z.int().positive(), fuels: fuelsSchema }))
 	.nonempty();
 
 /** A generic code that is written individually. */
-const writtenEntrySchema = z.strictObject({
+const writtenEntrySchema = z.object({
 	code: troubleCodeSchema,
 	system: vehicleSystemSchema,
 	title: z.string(),
@@ -30,7 +30,7 @@ const writtenEntrySchema = z.strictObject({
 const manufacturerEntrySchema = writtenEntrySchema.extend({ makes: z.array(z.string()).nonempty() });
 
 /** A widely documented failure pattern of one make, which replaces the general advice for `codes`. */
-const overrideSchema = z.strictObject({
+const overrideSchema = z.object({
 	codes: z.array(troubleCodeSchema).nonempty(),
 	make: z.string(),
 	models: z.array(z.string()).nonempty().optional(),
@@ -43,7 +43,7 @@ const overrideSchema = z.strictObject({
 	firstChecks: firstChecksSchema,
 });
 
-const adviceSchema = z.strictObject({
+const adviceSchema = z.object({
 	symptoms: z.string(),
 	urgency: ratedUrgencySchema,
 	causes: causesSchema,
@@ -88,7 +88,7 @@ const conditionSchema = adviceSchema.partial().extend({
 const causeTemplatesSchema = z.array(z.union([z.enum(["part", "component"]), causesSchema.element])).nonempty();
 
 /** A way in which many components fail. docs/catalogue.md lists the slots of its texts. */
-const failureModeSchema = z.strictObject({
+const failureModeSchema = z.object({
 	id: z.string(),
 	title: z.string(),
 	explanation: z.string(),
@@ -103,7 +103,7 @@ const failureModeSchema = z.strictObject({
 	firstChecks: firstChecksSchema.optional(),
 });
 
-const positionSchema = z.strictObject({
+const positionSchema = z.object({
 	id: z.string(),
 	label: z.string(),
 	/** The label precedes a component's name ("cylinder 7 injector") instead of following the title in brackets. */
@@ -114,13 +114,13 @@ const positionSchema = z.strictObject({
 /** A code, its optional label and its position ids, such as "P0192 A" or "P2088 camshaftA bank1". */
 const codeReferencesSchema = z.array(z.string().regex(/^[PU][0-3][0-9A-F]{3}( [\w/]+)*$/));
 
-const codeMappingSchema = z.strictObject({
+const codeMappingSchema = z.object({
 	/** By component id, then by failure mode id. */
 	components: z.record(z.string(), z.record(z.string(), codeReferencesSchema)),
 	conditions: z.record(z.string(), codeReferencesSchema),
 });
 
-const searchVocabularySchema = z.strictObject({
+const searchVocabularySchema = z.object({
 	/** Among equally good matches these come first, in this order. */
 	frequentCodes: z.array(troubleCodeSchema),
 	/** The catalogue's term, and the phrases that people type for it. */
@@ -128,7 +128,7 @@ const searchVocabularySchema = z.strictObject({
 	ignoredWords: z.array(z.string()),
 });
 
-const systemDataSchema = z.strictObject({
+const systemDataSchema = z.object({
 	system: vehicleSystemSchema,
 	writtenEntries: z.array(writtenEntrySchema),
 	components: z.array(componentSchema),
@@ -136,7 +136,7 @@ const systemDataSchema = z.strictObject({
 	codeMapping: codeMappingSchema,
 });
 
-export const catalogDataSchema = z.strictObject({
+export const catalogDataSchema = z.object({
 	systems: z.array(systemDataSchema),
 	failureModes: z.array(failureModeSchema),
 	positions: z.array(positionSchema),
