@@ -51,7 +51,7 @@ export function VehicleDashboardScreen({ navigation, route }: StackScreenProps<"
 				/>
 			}
 		>
-			<VehicleIllustration paintColor={vehicle.paintColor} />
+			<VehicleIllustration paintColor={vehicle.paintColor} maxWidth={270} />
 			<HeadlineBanner vehicle={vehicle} />
 			<FailingModulesBanner vehicle={vehicle} />
 			<StorageBanners />

@@ -20,6 +20,7 @@ export const clear = {
 		message:
 			"This turns the warning light off but repairs nothing. It also resets the readiness checks, so the car needs {{distance}} of mixed driving before an emissions test.",
 		fixNowWarning: "Unless it has been repaired, a Fix Now fault is still there. Stop driving or get it seen today.",
+		checklistHint: "Scroll down to finish the checks.",
 		keep: "Keep them",
 	},
 	check: {

@@ -14,6 +14,7 @@ import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 import { joinSummary } from "@/lib/text";
 import { useAppContext, useSettings } from "@/stores/hooks";
+import { useIsNarrowLayout } from "@/theme/useIsNarrowLayout";
 import { ClearChecklist } from "./ClearChecklist";
 
 interface ClearDialogProps {
@@ -35,6 +36,8 @@ export function ClearDialog({
 }: ClearDialogProps): ReactNode {
 	const { catalog } = useAppContext();
 	const settings = useSettings();
+	// On a small screen, the check that disables the button can be scrolled out of view.
+	const needsChecklistHint = useIsNarrowLayout() && !isClearPermitted(checks);
 	const codes = rateCodes(scan.reading, catalog, vehicle).filter((ratedCode) => !isAwaitingRetest(ratedCode));
 	return (
 		<Dialog
@@ -44,6 +47,11 @@ export function ClearDialog({
 			message={t("clear.dialog.message", { distance: formatTypicalDistance(settings) })}
 			actions={
 				<>
+					{needsChecklistHint && (
+						<Text variant="caption" color="warning" align="center">
+							{t("clear.dialog.checklistHint")}
+						</Text>
+					)}
 					<Button
 						variant="destructive"
 						label={t("clear.action")}
