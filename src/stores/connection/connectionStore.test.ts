@@ -120,3 +120,14 @@ it("retries the newly chosen adapter, not the remembered one, after a failure", 
 
 	expect(store.getPreferredAdapter().name).toBe("IOS-Vlink");
 });
+
+it("keeps the remembered adapter when one that never connected is forgotten", async () => {
+	const { store, storage, controls, buildAdapter } = createConnectionFixture({ scenario: "misfire" });
+	controls.getSimulator("healthy").unplug();
+	store.selectAdapter(buildAdapter("healthy"));
+	await waitUntilSettled();
+
+	store.forgetAdapter();
+
+	expect(findRememberedAdapter(storage).name).toBe("OBDLink CX");
+});

@@ -44,6 +44,7 @@ export interface ConnectionStore extends StoreApi<Connection> {
 	openSession(adapter: Adapter, cachedProfile: VehicleProfile | null, signal: AbortSignal): Promise<VehicleSession>;
 	refreshBatteryVoltage(): Promise<void>;
 	disconnectAdapter(): void;
+	/** Forgets the preferred adapter. */
 	forgetAdapter(): void;
 	/** Returns a function that removes `listener`. */
 	onTraffic(listener: (line: TrafficLine) => void): () => void;
@@ -64,6 +65,10 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 	const store = createStore<Connection>(() => ({ status: "disconnected" }));
 	const traffic = createEmitter<TrafficLine>();
 	let attempt: ConnectionAttempt | null = null;
+
+	function getPreferredAdapter(): Adapter | null {
+		return getAttemptedAdapter(store.getState()) ?? findRememberedAdapter(storage);
+	}
 
 	function endAttempt(nextState: Connection): void {
 		attempt?.controller.abort();
@@ -150,7 +155,7 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 
 	return {
 		...store,
-		getPreferredAdapter: () => getAttemptedAdapter(store.getState()) ?? findRememberedAdapter(storage),
+		getPreferredAdapter,
 		selectAdapter: (adapter) => {
 			void Promise.allSettled([getClient(adapter)]);
 		},
@@ -172,8 +177,9 @@ export function createConnectionStore(adapterLink: AdapterLink, storage: Storage
 		},
 		disconnectAdapter: () => endAttempt({ status: "disconnected" }),
 		forgetAdapter: () => {
+			const isRemembered = getPreferredAdapter()?.id === findRememberedAdapter(storage)?.id;
 			endAttempt({ status: "disconnected" });
-			storage.adapters.removeAll();
+			if (isRemembered) storage.adapters.removeAll();
 		},
 		onTraffic: traffic.subscribe,
 	};
