@@ -23,6 +23,9 @@ jest.mock("@gorhom/bottom-sheet", () => {
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
+// jest-expo's mock of the native module lacks this Android function.
+jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), performAndroidHapticsAsync: jest.fn() }));
+
 // Testing Library advances the fake clock while it waits, so this timeout is in simulated time.
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 15_000 });
 jest.useFakeTimers();

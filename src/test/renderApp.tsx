@@ -28,7 +28,8 @@ export function pressButton(name) {
 }
 
 export function openTab(title) {
-	return pressButton(new RegExp(`^${title}(, tab.*)?$`));
+	// React Navigation gives a tab the role "button" on iOS.
+	return pressControl(/^(tab|button)$/, new RegExp(`^${title}(, tab.*)?$`));
 }
 
 export async function enterText(label, text) {
