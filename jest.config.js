@@ -26,4 +26,6 @@ module.exports = {
 	projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
 	// With an empty transform cache, the first render of a test file compiles React Native's lazy modules.
 	testTimeout: 180_000,
+	// Each screen test file loads the whole app, so a worker that is never replaced grows to gigabytes.
+	workerIdleMemoryLimit: "600MB",
 };
