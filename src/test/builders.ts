@@ -58,13 +58,19 @@ export function buildReading({
 	};
 }
 
-export function buildCodeScan(overrides = {}) {
+export function buildScanMetadata() {
 	return {
 		id: randomUUID(),
 		vehicleId: randomUUID(),
 		startedAt: new Date().toISOString(),
 		status: "complete",
 		failure: null,
+	};
+}
+
+export function buildCodeScan(overrides = {}) {
+	return {
+		...buildScanMetadata(),
 		type: "codes",
 		reading: buildReading(),
 		...overrides,

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { buildScanMetadata } from "./builders";
 
 export function buildModuleCode(overrides = {}) {
 	return { code: "C1206", failureType: 0x01, statusByte: 0x09, status: "failingNow", ...overrides };
@@ -38,11 +38,7 @@ export function buildModuleReading(overrides = {}) {
 
 export function buildModuleScan(overrides = {}) {
 	return {
-		id: randomUUID(),
-		vehicleId: randomUUID(),
-		startedAt: new Date().toISOString(),
-		status: "complete",
-		failure: null,
+		...buildScanMetadata(),
 		reading: buildModuleReading(),
 		...overrides,
 	};

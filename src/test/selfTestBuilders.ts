@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { buildScanMetadata } from "./builders";
 
 const CYLINDER_1_MONITOR_ID = 0xa2;
 
@@ -31,11 +31,7 @@ export function buildSelfTestScan({
 	...overrides
 } = {}) {
 	return {
-		id: randomUUID(),
-		vehicleId: randomUUID(),
-		startedAt: new Date().toISOString(),
-		status: "complete",
-		failure: null,
+		...buildScanMetadata(),
 		reading: { state, records, unreadMonitorIds },
 		...overrides,
 	};
