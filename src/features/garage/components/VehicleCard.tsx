@@ -18,7 +18,7 @@ export function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress():
 	return (
 		<Card isRaised onPress={onPress}>
 			<Column gap={0}>
-				<Row wrap gap={2} justify="space-between">
+				<Row wrap gap={2} justify="space-between" style={{ columnGap: 12 }}>
 					<Text variant="heading">{getVehicleName(vehicle)}</Text>
 					{diagnosis && (
 						<Text variant="label" color="textTertiary">
