@@ -71,7 +71,7 @@ it("explains that a car without CAN has no reachable modules", async () => {
 });
 
 describe("a failing code that a later partial scan did not read", () => {
-	function seed({ moduleScans }, { id: vehicleId }) {
+	function seedModuleScans({ moduleScans }, { id: vehicleId }) {
 		const failingReading = buildModuleReading({ modules: [buildModuleResult({ codes: [buildModuleCode()] })] });
 		const partialReading = buildModuleReading({ modules: [buildModuleResult({ outcome: "notChecked" })] });
 		moduleScans.save(buildModuleScan({ vehicleId, reading: failingReading, startedAt: "2020-01-01T09:00:00.000Z" }));
@@ -83,7 +83,7 @@ describe("a failing code that a later partial scan did not read", () => {
 		["the dashboard", ["Daily"]],
 		["the module results", ["Daily", "Modules"]],
 	])("still shows on %s", async (_, buttonNames) => {
-		await renderApp({ scenario: "misfire", seed });
+		await renderApp({ scenario: "misfire", seed: seedModuleScans });
 
 		for (const name of buttonNames) await pressButton(name);
 

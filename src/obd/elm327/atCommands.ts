@@ -3,7 +3,7 @@ import { splitLines } from "./responseText";
 
 /** Returns the lines of the response. */
 export async function sendAtCommand(connection: ElmConnection, command: string, timeoutMs?: number): Promise<string[]> {
-	const { error, text } = await connection.exchange(command, { timeoutMs });
+	const { error, text } = await connection.exchangeCommand(command, { timeoutMs });
 	if (error === null || error === "unknownCommand") return splitLines(text);
 	throw new DesynchronizedError(`Command "${command}" failed with error=${error}`);
 }

@@ -57,7 +57,7 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 	async function exchangeObd(request: string, protocol: Protocol): Promise<ElmResponse> {
 		await applySetting(connection, "ATTP", protocol);
 		const timeoutMs = FAMILY_BY_PROTOCOL[protocol] === "kLine" ? K_LINE_TIMEOUT_MS : undefined;
-		const response = await connection.exchange(request, { protocol, timeoutMs });
+		const response = await connection.exchangeCommand(request, { protocol, timeoutMs });
 		// Output with no usable frame belongs to an earlier command, or was printed with headers off.
 		if (response.error === "dataError" && response.messages.length === 0) connection.state.isSynchronized = false;
 		return response;
@@ -115,7 +115,7 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 			if (!(await verifyFormatting(obdProtocol))) return createUnsentResponse("unableToConnect");
 			if (!(await applyModuleTarget(connection, protocol, target))) return createUnsentResponse("unknownCommand");
 			if (canSend && !canSend()) return createUnsentResponse("notSent");
-			return connection.exchange(request, { protocol });
+			return connection.exchangeCommand(request, { protocol });
 		});
 	}
 
@@ -126,7 +126,9 @@ export function createElmChannel(connection: ElmConnection, runWithRecovery: Run
 		await sendSetting(connection, "ATM0");
 		await sendSetting(connection, "ATSP0");
 		connection.state.settings.delete("ATTP");
-		const { error } = await connection.exchange(SUPPORTED_PIDS_REQUEST, { timeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS });
+		const { error } = await connection.exchangeCommand(SUPPORTED_PIDS_REQUEST, {
+			timeoutMs: PROTOCOL_SEARCH_TIMEOUT_MS,
+		});
 		if (error !== null) return null;
 
 		// "A6" means protocol 6, found automatically.

@@ -27,7 +27,7 @@ it.each([
 ])("after %j, a response that takes %i ms has error=%s", async (firstText, delayMs, expected) => {
 	const connection = await connectSlowAdapter(firstText, delayMs);
 
-	const response = await settleWithFakeTimers(connection.exchange("03", { protocol: "6" }));
+	const response = await settleWithFakeTimers(connection.exchangeCommand("03", { protocol: "6" }));
 
 	expect(response.error).toBe(expected);
 });
@@ -35,7 +35,7 @@ it.each([
 it("refuses a request after a timeout until the adapter is initialised again", async () => {
 	const connection = await connectSlowAdapter("", 5000);
 
-	await settleWithFakeTimers(connection.exchange("03", { protocol: "6" }));
+	await settleWithFakeTimers(connection.exchangeCommand("03", { protocol: "6" }));
 
-	await expect(connection.exchange("0104", { protocol: "6" })).rejects.toThrow(ForbiddenCommandError);
+	await expect(connection.exchangeCommand("0104", { protocol: "6" })).rejects.toThrow(ForbiddenCommandError);
 });

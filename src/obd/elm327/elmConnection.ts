@@ -58,7 +58,7 @@ export interface ElmConnection {
 	lastSendTimeMs: number;
 	recoveryCount: number;
 	/** The only caller of `transport.send`: applies the allowlist, logs, and detects a loss of synchronisation. */
-	exchange(command: string, options?: ExchangeOptions): Promise<ElmResponse>;
+	exchangeCommand(command: string, options?: ExchangeOptions): Promise<ElmResponse>;
 }
 
 export function createAdapterState(): AdapterState {
@@ -76,7 +76,12 @@ export function createElmConnection(
 	transport: AdapterTransport,
 	onTraffic: (line: TrafficLine) => void,
 ): ElmConnection {
-	const connection: ElmConnection = { state: createAdapterState(), lastSendTimeMs: 0, recoveryCount: 0, exchange };
+	const connection: ElmConnection = {
+		state: createAdapterState(),
+		lastSendTimeMs: 0,
+		recoveryCount: 0,
+		exchangeCommand,
+	};
 
 	function logReceivedLines(maskedLines: string[]): void {
 		for (const text of maskedLines) onTraffic({ direction: "rx", text });
@@ -99,7 +104,7 @@ export function createElmConnection(
 		}
 	}
 
-	async function exchange(command: string, options: ExchangeOptions = {}): Promise<ElmResponse> {
+	async function exchangeCommand(command: string, options: ExchangeOptions = {}): Promise<ElmResponse> {
 		const { state } = connection;
 		assertCommandAllowed(command, state.isSynchronized ? state.header : { kind: "unknown" });
 		onTraffic({ direction: "tx", text: command });
