@@ -3,7 +3,7 @@ import type { CodeScan } from "@/domain/codes/codeScan";
 import { type Diagnosis, diagnoseScan, type Headline, hasAllCodes } from "@/domain/codes/diagnosis";
 import { describeCodeCount, describeHeadline, getCodeTitle } from "@/domain/codes/diagnosisText";
 import { mergeOpenCodes } from "@/domain/codes/openCodes";
-import { countByUrgency, isAwaitingRetest } from "@/domain/codes/ratedCode";
+import { countByUrgency, filterActiveCodes, isAwaitingRetest } from "@/domain/codes/ratedCode";
 import { listFailingModules } from "@/domain/modules/failingModules";
 import type { ModuleScan } from "@/domain/modules/moduleScan";
 import { describeModuleCodes, describeReadCount, formatFailingSystems } from "@/domain/modules/moduleText";
@@ -102,7 +102,7 @@ function describeOpenCodes(diagnosis: Diagnosis): string[] {
 }
 
 function describeUrgencyList({ scan, codes }: Diagnosis): string[] {
-	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
+	const activeCodes = filterActiveCodes(codes);
 	if (activeCodes.length === 0) return [describeEmptyList(scan)];
 
 	const phrases = activeCodes

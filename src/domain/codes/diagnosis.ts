@@ -1,6 +1,6 @@
 import type { Catalog, RatedUrgency, VehicleCriteria } from "@/domain/catalog/codeInfo";
 import { type CodeScan, isConclusive } from "./codeScan";
-import { isAwaitingRetest, type RatedCode, rateCodes } from "./ratedCode";
+import { filterActiveCodes, type RatedCode, rateCodes } from "./ratedCode";
 import { getEngineLoadPercent, isMisfireCode } from "./urgency";
 
 /** The answer to "can I keep driving?". */
@@ -39,7 +39,7 @@ export function diagnoseScan(scan: CodeScan, catalog: Catalog, vehicle: VehicleC
 }
 
 function selectHeadline(scan: CodeScan, codes: RatedCode[]): Headline {
-	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
+	const activeCodes = filterActiveCodes(codes);
 	const [mostSeriousCode] = activeCodes;
 	const { emissionsStatus, stored } = scan.reading;
 

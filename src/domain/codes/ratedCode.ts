@@ -33,9 +33,13 @@ export function isAwaitingRetest({ kinds }: RatedCode): boolean {
 	return kinds.length === 1 && kinds[0] === "permanent";
 }
 
+export function filterActiveCodes(codes: RatedCode[]): RatedCode[] {
+	return codes.filter((code) => !isAwaitingRetest(code));
+}
+
 /** Counts the current faults of each urgency that has any, most serious first. */
 export function countByUrgency(codes: RatedCode[]): { urgency: Urgency; count: number }[] {
-	const activeCodes = codes.filter((code) => !isAwaitingRetest(code));
+	const activeCodes = filterActiveCodes(codes);
 	return URGENCY_ORDER.map((urgency) => ({
 		urgency,
 		count: activeCodes.filter((code) => code.urgency === urgency).length,

@@ -49,10 +49,14 @@ export function createScanStore<Scan extends AnyScan>(
 	const store = createStore<ScanState<Scan>>(() => ({ phase: "idle" }));
 	let activeScan: { controller: AbortController; finalState: Promise<ScanState<Scan>> } | null = null;
 
-	function finishScan(scan: Scan): ScanState<Scan> {
+	function saveScan(scan: Scan): boolean {
 		const isSaved = repository.saveOrRetain(scan);
 		onScanUpdate?.(scan);
-		return { phase: "finished", scan, isSaved };
+		return isSaved;
+	}
+
+	function finishScan(scan: Scan): ScanState<Scan> {
+		return { phase: "finished", scan, isSaved: saveScan(scan) };
 	}
 
 	async function connectAndRead(vehicleId: string, signal: AbortSignal): Promise<ScanState<Scan>> {
@@ -63,8 +67,7 @@ export function createScanStore<Scan extends AnyScan>(
 		function savePartialReading(partialReading: Scan["reading"]): void {
 			// Saved as failed until it completes, which is the true status if the app is killed now.
 			const scan = buildScan({ ...event, status: "failed", failure: null }, partialReading);
-			repository.saveOrRetain(scan);
-			onScanUpdate?.(scan);
+			saveScan(scan);
 			store.setState({ phase: "reading", scan }, true);
 		}
 

@@ -8,7 +8,7 @@ import { Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import { type ClearChecks, isClearPermitted } from "@/domain/clear/clearConditions";
 import type { CodeScan } from "@/domain/codes/codeScan";
-import { isAwaitingRetest, rateCodes } from "@/domain/codes/ratedCode";
+import { filterActiveCodes, rateCodes } from "@/domain/codes/ratedCode";
 import { formatTypicalDistance } from "@/domain/readiness/readinessText";
 import type { Vehicle } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
@@ -38,7 +38,7 @@ export function ClearDialog({
 	const settings = useSettings();
 	// On a small screen, the check that disables the button can be scrolled out of view.
 	const needsChecklistHint = useIsNarrowLayout() && !isClearPermitted(checks);
-	const codes = rateCodes(scan.reading, catalog, vehicle).filter((ratedCode) => !isAwaitingRetest(ratedCode));
+	const codes = filterActiveCodes(rateCodes(scan.reading, catalog, vehicle));
 	return (
 		<Dialog
 			icon={Eraser}

@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { findRelatedCodes, type RelatedCodeGroup } from "@/domain/catalog/relatedCodes";
 import { CODE_KINDS, type CodeKind, isConclusive } from "@/domain/codes/codeScan";
 import type { Diagnosis } from "@/domain/codes/diagnosis";
-import { isAwaitingRetest } from "@/domain/codes/ratedCode";
+import { filterActiveCodes } from "@/domain/codes/ratedCode";
 import type { Fuel } from "@/domain/vehicle/vehicle";
 import { t } from "@/i18n";
 
@@ -24,7 +24,7 @@ interface CodeSectionsProps {
 
 /** The stored, pending and permanent lists. A list that was fully read and is empty is left out. */
 export function CodeSections({ diagnosis: { scan, codes }, fuel, onSelectCode }: CodeSectionsProps): ReactNode {
-	const activeCodes = codes.filter((ratedCode) => !isAwaitingRetest(ratedCode)).map(({ code }) => code);
+	const activeCodes = filterActiveCodes(codes).map(({ code }) => code);
 	const relatedGroups = findRelatedCodes(activeCodes, fuel);
 
 	function getFirstKind(code: string): CodeKind | undefined {
